@@ -1,0 +1,74 @@
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  background: '#141414',
+  bar: '#1C1C1C',
+  card: '#262626',
+  raised: '#2E2E2E',
+  border: '#3D3A36',
+  /** Behind the camera and the full-screen editors. */
+  editor: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.62)',
+
+  text: '#F0EDE8',
+  textSecondary: '#C8C2BA',
+  textMuted: '#A8A29E',
+
+  accent: '#FFFFFF',
+  onAccent: '#141414',
+  tint: 'rgba(255, 255, 255, 0.18)',
+  tintSoft: 'rgba(255, 255, 255, 0.10)',
+
+  correct: '#4ADE80',
+  wrong: '#F87171',
+  unsure: '#FBBF24',
+  correctSoft: 'rgba(74, 222, 128, 0.12)',
+  wrongSoft: 'rgba(248, 113, 113, 0.10)',
+  unsureSoft: 'rgba(251, 191, 36, 0.12)',
+
+  /** The writing sheet, question images and printed pages. */
+  paper: '#FFFFFF',
+  onPaper: '#141414',
+  onPaperMuted: '#57534E',
+  paperRule: '#E7E5E4',
+} as const;
+
+export const pens = { black: '#141414', red: '#DC2626', blue: '#2563EB' } as const;
+export const highlighter = '#FDE047';
+
+export const scopeColors = [
+  '#60A5FA',
+  '#FB923C',
+  '#A78BFA',
+  '#2DD4BF',
+  '#F472B6',
+  '#BEF264',
+  '#67E8F9',
+  '#E9C99B',
+] as const;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { control: 12, card: 16, panel: 24, sheet: 32, pill: 999 } as const;
+
+export const size = { touch: 44, tabBar: 48, sheet: 640, dialog: 440, page: 1280 } as const;
+
+export const typography = {
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  heading: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  strong: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
+  body: { fontSize: 17, lineHeight: 24 },
+  action: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
+  small: { fontSize: 15, lineHeight: 21 },
+  caption: { fontSize: 13, lineHeight: 18 },
+  group: {
+    fontSize: 13,
+    lineHeight: 18,
+    fontWeight: '600',
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+  micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+} as const satisfies Record<string, TextStyle>;
+
+export const spring = { damping: 18, stiffness: 220, mass: 0.8 } as const;

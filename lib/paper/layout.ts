@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const paperLayoutSchema = z.object({
+  pageSize: z.enum(['a4', 'letter']),
+  columns: z.literal([1, 2]),
+  answerSpace: z.enum(['small', 'medium', 'large']),
+  withAnswers: z.boolean(),
+});
+
+export type PaperLayout = z.infer<typeof paperLayoutSchema>;
