@@ -1,0 +1,23 @@
+import { dayOf, type Day } from '@/lib/calendar/day';
+
+import type { DatabaseHost } from './database/connection';
+import type { FileStore } from './files/file-store';
+import type { Notebook } from './notebook/notebook';
+import type { PreferenceStore } from './preferences/preference-store';
+
+/** All that the app needs from the world outside it. An entry point hands these in. */
+export interface Services {
+  /** Milliseconds since the epoch, like every stored instant. */
+  clock: { now(): number };
+  newId(): string;
+  databases: DatabaseHost;
+  files: FileStore;
+  preferences: PreferenceStore;
+}
+
+/** The first argument of every service function. */
+export interface AppContext extends Services {
+  notebook: Notebook;
+}
+
+export const today = ({ clock }: Pick<Services, 'clock'>): Day => dayOf(clock.now());

@@ -1,0 +1,83 @@
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { QuestionFilter, QuestionSort } from '@/lib/questions/filter';
+import { tagKey } from '@/lib/questions/tags';
+import { likePatterns } from '@/lib/search/search-text';
+import type { AppContext } from '@/services/context';
+import type { Db } from '@/services/database/database';
+import { questions } from '@/services/database/schema/questions';
+
+import { readCards, type Card } from './cards';
+
+export interface QuestionQuery {
+  filter: QuestionFilter;
+  sort: QuestionSort;
+}
+
+export interface Slice {
+  offset: number;
+  limit: number;
+}
+
+/** Each follows an index, and ends in the id so that it is total. `due` is the queue's order. */
+export const ORDERS: Record<QuestionSort, SQL[]> = {
+  newest: [desc(questions.createdAt), desc(questions.id)],
+  due: [asc(questions.dueAt), asc(questions.createdAt), asc(questions.id)],
+  missed: [desc(questions.wrongStreakTotal), desc(questions.createdAt), desc(questions.id)],
+};
+
+function holdsWords(search: string): SQL | undefined {
+  const words = likePatterns(search).map((pattern) => sql`folded like ${pattern} escape '\\'`);
+  if (words.length === 0) return undefined;
+  return sql`${questions.id} in (select question_id from question_search where ${and(...words)})`;
+}
+
+const carriesTag = (tag: string): SQL =>
+  sql`${questions.id} in (select question_id from question_tags where tag_key = ${tagKey(tag)})`;
+
+const matching = ({ search, category, tag, level, scope, chronic, archived }: QuestionFilter) =>
+  and(
+    eq(questions.archived, archived ?? false),
+    category ? eq(questions.category, category) : undefined,
+    level ? eq(questions.level, level) : undefined,
+    scope ? eq(questions.scope, scope) : undefined,
+    chronic ? eq(questions.chronic, true) : undefined,
+    tag ? carriesTag(tag) : undefined,
+    search ? holdsWords(search) : undefined,
+  );
+
+export const countQuestions = (db: Db, filter: QuestionFilter): Promise<number> =>
+  db.$count(questions, matching(filter));
+
+export async function readQuestionIds(
+  db: Db,
+  { filter, sort, offset = 0, limit = Number.MAX_SAFE_INTEGER }: QuestionQuery & Partial<Slice>,
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: questions.id })
+    .from(questions)
+    .where(matching(filter))
+    .orderBy(...ORDERS[sort])
+    .limit(limit)
+    .offset(offset);
+  return rows.map(({ id }) => id);
+}
+
+export const findQuestionIds = (app: AppContext, query: QuestionQuery & Partial<Slice>) =>
+  app.notebook.read((db) => readQuestionIds(db, query));
+
+/** The part of a result that is on screen, and the size of the whole. */
+export interface CardPage {
+  total: number;
+  offset: number;
+  cards: Card[];
+}
+
+export const findCards = (app: AppContext, query: QuestionQuery & Slice): Promise<CardPage> =>
+  app.notebook.read(async (db) => {
+    const { filter, offset, limit } = query;
+    const ids = await readQuestionIds(db, query);
+    const isWhole = offset === 0 && ids.length < limit;
+    const total = isWhole ? ids.length : await countQuestions(db, filter);
+    return { total, offset, cards: await readCards(db, ids) };
+  });
