@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+
+import { AppError } from '@/lib/errors/app-error';
+import { checkFileSize, inspectFile } from '@/lib/photos/inspect-file';
+import type { Source } from '@/lib/photos/picture';
+import { turnedSize } from '@/lib/photos/turns';
+import type { Services } from '@/services/context';
+
+/** Every platform reads these, so a failure is the file's fault. */
+const UNIVERSAL_FORMATS = ['JPEG', 'PNG', 'GIF', 'WebP'];
+const TRIAL_SIDE = 1024;
+
+/** Decodes a small copy, which proves that the platform can, and shows which way up it stands. */
+async function standsWide(uri: string, format: string): Promise<boolean> {
+  const trial = await Image.loadAsync({ uri }, { maxWidth: TRIAL_SIDE, maxHeight: TRIAL_SIDE }).catch(
+    () => {
+      throw UNIVERSAL_FORMATS.includes(format)
+        ? new AppError('capture.errors.damaged')
+        : new AppError('capture.errors.unsupported', { format });
+    },
+  );
+  const wide = trial.width > trial.height;
+  trial.release();
+  return wide;
+}
+
+/** A picture from the camera, the gallery or another app. */
+export interface IncomingPhoto {
+  uri: string;
+  fileSize?: number;
+}
+
+/** Copies a picture into `folder`, or refuses it with the cause and leaves nothing behind. */
+export async function importPhoto(
+  { files, newId }: Pick<Services, 'files' | 'newId'>,
+  folder: string,
+  { uri, fileSize = 0 }: IncomingPhoto,
+): Promise<Source> {
+  checkFileSize(fileSize);
+  const path = `${folder}/${newId()}.photo`;
+  try {
+    await files.copyIn(uri, path);
+    checkFileSize((await files.size(path)) ?? 0);
+    const { format, ...stored } = inspectFile(await files.read(path));
+    const sideways = (await standsWide(await files.uri(path), format)) !== stored.width > stored.height;
+    return { path, ...turnedSize(stored, sideways ? 1 : 0), opaque: format === 'JPEG', turns: 0 };
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+}
