@@ -5,13 +5,7 @@ import type { Part, Picture, Source } from '@/lib/photos/picture';
 import { appendPart } from '@/lib/photos/stack';
 import type { PhotoRole } from '@/lib/questions/kinds';
 
-import {
-  hasReachedDetails,
-  photosToCome,
-  shownSource,
-  unsavedParts,
-  type Draft,
-} from './draft';
+import { hasReachedDetails, photosToCome, shownSource, unsavedParts, type Draft } from './draft';
 
 /** Each thing that the learner can do to a draft. */
 export type Move = (draft: Draft) => Draft;

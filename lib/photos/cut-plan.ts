@@ -28,7 +28,9 @@ export function planCut(corners: Quad, photo: Size, scale: number): CutPlan {
   const [y, height] = span(ys, photo.height, 2 ** halvings);
   const region = { x, y, width, height };
 
-  const resizes = Array.from({ length: halvings }, (_, step) => scaledBy(region, 0.5 ** (step + 1)));
+  const resizes = Array.from({ length: halvings }, (_, step) =>
+    scaledBy(region, 0.5 ** (step + 1)),
+  );
   const halved = resizes.at(-1) ?? region;
   if (halved.width * halved.height > CUT_PIXELS) {
     resizes.push(scaledBy(region, Math.min(scale, Math.sqrt(CUT_PIXELS / (width * height)))));

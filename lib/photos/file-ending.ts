@@ -23,7 +23,7 @@ function jpegEnds(bytes: Uint8Array, view: DataView): boolean {
 /** HEIC and AVIF are a row of boxes, each led by its length. The pixels are in `mdat`. */
 function boxesEnd(bytes: Uint8Array, view: DataView): boolean {
   const MDAT = 0x6d646174;
-  for (let at = 0; at + 16 <= bytes.length; ) {
+  for (let at = 0; at + 16 <= bytes.length;) {
     const length = view.getUint32(at) === 1 ? view.getUint32(at + 12) : view.getUint32(at);
     if (length === 0 || view.getUint32(at + 4) === MDAT) return at + length <= bytes.length;
     at += length;

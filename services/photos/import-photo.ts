@@ -12,13 +12,14 @@ const TRIAL_SIDE = 1024;
 
 /** Decodes a small copy, which proves that the platform can, and shows which way up it stands. */
 async function standsWide(uri: string, format: string): Promise<boolean> {
-  const trial = await Image.loadAsync({ uri }, { maxWidth: TRIAL_SIDE, maxHeight: TRIAL_SIDE }).catch(
-    () => {
-      throw UNIVERSAL_FORMATS.includes(format)
-        ? new AppError('capture.errors.damaged')
-        : new AppError('capture.errors.unsupported', { format });
-    },
-  );
+  const trial = await Image.loadAsync(
+    { uri },
+    { maxWidth: TRIAL_SIDE, maxHeight: TRIAL_SIDE },
+  ).catch(() => {
+    throw UNIVERSAL_FORMATS.includes(format)
+      ? new AppError('capture.errors.damaged')
+      : new AppError('capture.errors.unsupported', { format });
+  });
   const wide = trial.width > trial.height;
   trial.release();
   return wide;
@@ -42,7 +43,8 @@ export async function importPhoto(
     await files.copyIn(uri, path);
     checkFileSize((await files.size(path)) ?? 0);
     const { format, ...stored } = inspectFile(await files.read(path));
-    const sideways = (await standsWide(await files.uri(path), format)) !== stored.width > stored.height;
+    const sideways =
+      (await standsWide(await files.uri(path), format)) !== stored.width > stored.height;
     return { path, ...turnedSize(stored, sideways ? 1 : 0), opaque: format === 'JPEG', turns: 0 };
   } catch (error) {
     await files.remove(path);

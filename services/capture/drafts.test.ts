@@ -1,0 +1,26 @@
+import { createTestServices } from '@/dev/testing/test-app';
+import { newDraft } from '@/lib/capture/draft';
+import { BLANK_DETAILS } from '@/lib/questions/details';
+
+import { draftFolder, interruptedCaptures, keepCapture } from './drafts';
+
+const kept = (id, keptAt) => ({
+  draft: newDraft({ id, questionId: `question-${id}` }),
+  details: { ...BLANK_DETAILS, note: 'x'.repeat(500) },
+  keptAt,
+});
+
+test('interrupted captures come back as typed, newest first, and leftovers are removed', async () => {
+  const app = createTestServices();
+  await keepCapture(app, kept('old', 1));
+  await keepCapture(app, kept('new', 2));
+  await app.files.write(`${draftFolder('open')}/a.photo`, Uint8Array.of(1));
+  await app.files.write(`${draftFolder('left')}/a.photo`, Uint8Array.of(1));
+  await app.files.write(`${draftFolder('torn')}/draft.json`, Buffer.from('{"draft":'));
+
+  const found = await interruptedCaptures(app, (id) => id === 'open');
+
+  expect(found).toEqual([kept('new', 2), kept('old', 1)]);
+  const folders = await app.files.list('drafts/captures');
+  expect(folders.map(({ name }) => name).sort()).toEqual(['new', 'old', 'open']);
+});

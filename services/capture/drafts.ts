@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { draftSchema } from '@/lib/capture/draft';
+import { detailsSchema } from '@/lib/questions/details';
+import type { Services } from '@/services/context';
+
+type Disk = Pick<Services, 'files'>;
+
+const CAPTURES = 'drafts/captures';
+
+export const draftFolder = (id: string) => `${CAPTURES}/${id}`;
+const recordPath = (id: string) => `${draftFolder(id)}/draft.json`;
+
+/** The form as it stands, which may well break the rules for saving. */
+const typedSchema = detailsSchema.extend({
+  title: z.string(),
+  scope: z.string(),
+  tags: z.array(z.string()),
+  answer: z.string(),
+  note: z.string(),
+  text: z.string(),
+  explanationText: z.string(),
+});
+
+const keptSchema = z.object({ draft: draftSchema, details: typedSchema, keptAt: z.number() });
+
+export type KeptCapture = z.infer<typeof keptSchema>;
+
+export const keepCapture = ({ files }: Disk, kept: KeptCapture): Promise<void> =>
+  files.write(recordPath(kept.draft.id), new TextEncoder().encode(JSON.stringify(kept)));
+
+/** For a capture with nothing unsaved: its photos stay in use, but it is not offered again. */
+export const forgetCapture = ({ files }: Disk, id: string) => files.remove(recordPath(id));
+
+export const discardCapture = ({ files }: Disk, id: string) => files.remove(draftFolder(id));
+
+async function readCapture({ files }: Disk, id: string): Promise<KeptCapture | null> {
+  if ((await files.size(recordPath(id))) === null) return null;
+  const json = new TextDecoder().decode(await files.read(recordPath(id)));
+  try {
+    return keptSchema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The captures that were under way when the app was ended, newest first. Folders that hold nothing
+ * to take up again are removed on the way, apart from those of the captures that are `open` now.
+ */
+export async function interruptedCaptures(
+  app: Disk,
+  isOpen: (id: string) => boolean,
+): Promise<KeptCapture[]> {
+  const found: KeptCapture[] = [];
+  for (const { name: id } of await app.files.list(CAPTURES)) {
+    if (isOpen(id)) continue;
+    const kept = await readCapture(app, id);
+    if (kept) found.push(kept);
+    else await discardCapture(app, id);
+  }
+  return found.sort((a, b) => b.keptAt - a.keptAt);
+}
