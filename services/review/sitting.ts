@@ -1,0 +1,144 @@
+import { createSignal } from '@/lib/ink/signal';
+import {
+  afterMark,
+  afterSkip,
+  afterUndo,
+  isMiss,
+  withCause,
+  withoutFirst,
+  type ReviewQueue,
+} from '@/lib/review/queue';
+import type { Cause, Result } from '@/lib/schedule/session';
+import { today, type AppContext } from '@/services/context';
+
+import { openAttempt, type Attempt } from './attempt';
+import { noteCause, saveResult, takeBackResult } from './marking';
+import { loadReview, moveToEnd } from './stored-queue';
+
+export interface SittingState {
+  queue: ReviewQueue;
+  /** Absent once nothing waits. */
+  current?: Attempt;
+  /** Loaded ahead, so that it can take over at once. */
+  upNext?: Attempt;
+  isBusy: boolean;
+}
+
+export interface SittingEvents {
+  onNotebookChange(): void;
+  onError(error: unknown): void;
+}
+
+/** A review under way. It takes one step at a time, and ignores any that is asked meanwhile. */
+export class Sitting {
+  readonly changed = createSignal();
+  state: SittingState;
+
+  private readonly attempts = new Map<string | undefined, Attempt>();
+
+  private constructor(
+    private readonly app: AppContext,
+    private readonly events: SittingEvents,
+    queue: ReviewQueue,
+  ) {
+    this.state = { queue, isBusy: false };
+  }
+
+  static async resume(app: AppContext, events: SittingEvents): Promise<Sitting> {
+    const queue = await loadReview(app);
+    const sitting = new Sitting(app, events, queue);
+    await sitting.show(queue);
+    await sitting.load(sitting.state.queue.waiting[1]);
+    sitting.update({});
+    return sitting;
+  }
+
+  /** Shows the next question before saving. A failed save brings this one back, ink and all. */
+  mark(result: Result, proposedCause: Cause | null = null): Promise<void> {
+    return this.step(async ({ queue, current }) => {
+      if (!current) return;
+      const { sessionId, question, startedAt, durationMs, ink } = current;
+      const cause = isMiss({ result }) ? proposedCause : null;
+      const outcome = { questionId: question.id, result, cause, durationMs };
+      const session = { ...outcome, id: sessionId, origin: queue.origin, startedAt };
+
+      await this.show(afterMark(queue, { ...outcome, sessionId }));
+      try {
+        await saveResult(this.app, { ...session, day: today(this.app), strokes: ink.strokes });
+      } catch (error) {
+        await this.show(queue);
+        throw error;
+      }
+      this.attempts.delete(question.id);
+      this.events.onNotebookChange();
+    });
+  }
+
+  undo(): Promise<void> {
+    return this.step(async ({ queue }) => {
+      const last = queue.marked.at(-1);
+      if (!last) return;
+      await takeBackResult(this.app, last.sessionId);
+      await this.show(afterUndo(queue));
+      this.events.onNotebookChange();
+    });
+  }
+
+  skip(): Promise<void> {
+    return this.step(async ({ queue, current }) => {
+      if (!current) return;
+      await moveToEnd(this.app, current.question.id);
+      await this.show(afterSkip(queue));
+    });
+  }
+
+  async noteCause(sessionId: string, cause: Cause | null): Promise<void> {
+    try {
+      await noteCause(this.app, { sessionId, cause });
+      this.update({ queue: withCause(this.state.queue, sessionId, cause) });
+      this.events.onNotebookChange();
+    } catch (error) {
+      this.events.onError(error);
+    }
+  }
+
+  private async step(work: (state: SittingState) => Promise<void>): Promise<void> {
+    if (this.state.isBusy) return;
+    this.update({ isBusy: true });
+    try {
+      await work(this.state);
+      await this.load(this.state.queue.waiting[1]);
+    } catch (error) {
+      this.events.onError(error);
+    }
+    this.update({ isBusy: false });
+  }
+
+  /** Passes over questions that have been deleted. */
+  private async show(queue: ReviewQueue): Promise<void> {
+    const [id] = queue.waiting;
+    const canShow = id === undefined || this.attempts.has(id) || (await this.load(id));
+    if (canShow) this.update({ queue });
+    else await this.show(withoutFirst(queue));
+  }
+
+  private async load(id: string | undefined): Promise<boolean> {
+    if (id !== undefined && !this.attempts.has(id)) {
+      const attempt = await openAttempt(this.app, id, this.events.onError);
+      if (attempt) this.attempts.set(id, attempt);
+    }
+    return this.attempts.has(id);
+  }
+
+  private update(changes: Partial<Pick<SittingState, 'queue' | 'isBusy'>>): void {
+    const { queue, isBusy } = { ...this.state, ...changes };
+    const [first, second] = queue.waiting;
+    this.state = {
+      queue,
+      isBusy,
+      current: this.attempts.get(first),
+      upNext: this.attempts.get(second),
+    };
+    this.changed.send();
+  }
+}
