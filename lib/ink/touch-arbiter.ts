@@ -44,9 +44,13 @@ export class TouchArbiter {
    * beside a palm, and lingers after it lifts. Without, it comes with exactly the stylus's moves.
    */
   constructor(
-    private readonly surface: TouchSurface,
+    private surface: TouchSurface,
     private readonly stylusCanHide: boolean,
   ) {}
+
+  actOn(surface: TouchSurface): void {
+    this.surface = surface;
+  }
 
   reportPressure(pressure: number | undefined): void {
     this.pressureChanged ||= pressure !== undefined && pressure !== this.pressure;

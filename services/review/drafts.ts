@@ -37,7 +37,7 @@ export async function changeDraft(
     .values({ questionId, durationMs })
     .onConflictDoUpdate({ target: drafts.questionId, set: { durationMs } });
   if (removedPositions.length > 0) {
-    const isRemoved = among(draftStrokes.position, removedPositions);
+    const isRemoved = among(draftStrokes.position, removedPositions.map(String));
     await db.delete(draftStrokes).where(and(eq(draftStrokes.questionId, questionId), isRemoved));
   }
   const rows = added.map((placed) => ({ ...placed, questionId }));

@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+
+import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
+import { inkPoint } from '@/lib/ink/stroke';
+import { RESULTS } from '@/lib/schedule/session';
+import { deleteQuestions } from '@/services/questions/delete-questions';
+
+import { getSessionInk, listSessions } from './history';
+import { Sitting } from './sitting';
+import { endReview, startReview } from './stored-queue';
+
+const line = (y, length = 2) => ({
+  points: Array.from({ length }, (_, x) => inkPoint(x, y, 0.5)),
+  color: '#141414',
+  width: 4,
+});
+
+const sqliteOf = (app) => [...app.databases.stored.values()][0];
+const fillDisk = (app, isFull) => sqliteOf(app).pragma(`query_only = ${isFull}`);
+const settled = (app) => app.notebook.read(async () => undefined);
+const titleOf = (sitting) => sitting.state.current?.question.title;
+
+async function reviewing(titles, before = async () => undefined) {
+  const app = await createTestApp();
+  const ids = [];
+  for (const title of titles) ids.push(await addQuestion(app, { title, scope: title }));
+  await before(app, ids);
+  app.clock.advanceDays(61);
+  await startReview(app, { kind: 'due' });
+  const events = { onNotebookChange: jest.fn(), onError: jest.fn() };
+  async function relaunch() {
+    await settled(app);
+    return Sitting.resume(await createTestApp(app), events);
+  }
+  return { app, ids, events, relaunch, sitting: await Sitting.resume(app, events) };
+}
+
+test('a result shows the next question at once, and three taps make one record', async () => {
+  const { app, ids, sitting } = await reviewing(['A', 'B']);
+  sitting.state.current.ink.add(line(1));
+  const taps = [sitting.mark('correct'), sitting.mark('correct'), sitting.mark('correct')];
+  expect(titleOf(sitting)).toBe('B');
+  await Promise.all(taps);
+
+  const [session, ...more] = await listSessions(app, ids[0]);
+  expect([session, more]).toMatchObject([{ result: 'correct', origin: 'review' }, []]);
+  expect(await getSessionInk(app, session.id)).toEqual([line(1)]);
+  expect(await listSessions(app, ids[1])).toEqual([]);
+});
+
+test('a result followed by its undo changes nothing', async () => {
+  const result = fc.constantFrom(...RESULTS);
+  const everyRow = (app) =>
+    sqliteOf(app)
+      .prepare(`select name from sqlite_master where type = 'table'`)
+      .all()
+      .map(({ name }) => [name, sqliteOf(app).prepare(`select * from ${name}`).all()]);
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(result), result, fc.nat(3), async (history, misTap, strokes) => {
+      const { app, sitting } = await reviewing(['A'], async (app, [id]) => {
+        for (const earlier of history) await mark(app, id, earlier);
+      });
+      const { current } = sitting.state;
+      for (let y = 0; y < strokes; y++) current.ink.add(line(y));
+      await current.saveDraft();
+      const before = everyRow(app);
+
+      await sitting.mark(misTap);
+      expect(everyRow(app)).not.toEqual(before);
+      await sitting.undo();
+      expect(everyRow(app)).toEqual(before);
+      expect(sitting.state.current.ink.strokes).toEqual(current.ink.strokes);
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('a relaunch resumes the same question with its ink, after results and skips', async () => {
+  const { ids, sitting, relaunch } = await reviewing(['A', 'B', 'C']);
+  await sitting.mark('wrong', 'misread');
+  await sitting.skip();
+  const { ink } = sitting.state.current;
+  for (const y of [1, 2, 3]) ink.add(line(y));
+  ink.erase((stroke) => stroke.points[0][1] === 2);
+  ink.clear();
+  ink.undo();
+
+  const { state } = await relaunch();
+  expect(state.queue).toMatchObject({
+    waiting: [ids[2], ids[1]],
+    marked: [{ questionId: ids[0], result: 'wrong', cause: 'misread' }],
+  });
+  expect(state.current.ink.strokes).toEqual([line(1), line(3)]);
+});
+
+test('starting afresh leads with the question that was cut short, until the review is left', async () => {
+  const { app, sitting, relaunch } = await reviewing(['A', 'B']);
+  await sitting.skip();
+  await startReview(app, { kind: 'due' });
+  expect(titleOf(await relaunch())).toBe('B');
+  await endReview(app);
+  await startReview(app, { kind: 'due' });
+  expect(titleOf(await relaunch())).toBe('A');
+});
+
+test('a resumed review leaves out what was deleted or graded meanwhile', async () => {
+  const { app, ids, relaunch } = await reviewing(['A', 'B', 'C']);
+  await deleteQuestions(app, [ids[0]]);
+  await mark(app, ids[1], 'correct', { origin: 'paper' });
+  expect((await relaunch()).state.queue.waiting).toEqual([ids[2]]);
+});
+
+test('only the due queue has the origin review, and an empty choice is refused', async () => {
+  const { app, ids, relaunch } = await reviewing(['A', 'B']);
+  const queueOf = async (source) => {
+    await startReview(app, source);
+    return (await relaunch()).state.queue;
+  };
+  const onlyB = (origin) => ({ origin, waiting: [ids[1]] });
+  expect(await queueOf({ kind: 'due', scope: 'B' })).toMatchObject(onlyB('review'));
+  expect(await queueOf({ kind: 'picked', ids: ['gone', ids[1]] })).toMatchObject(onlyB('manual'));
+  const matching = { kind: 'matching', filter: { scope: 'B' }, sort: 'due' };
+  expect(await queueOf(matching)).toMatchObject(onlyB('manual'));
+  await expect(queueOf({ kind: 'picked', ids: [] })).rejects.toThrow('nothingToReview');
+});
+
+test('a failed save brings the question back with its ink, and loses no stroke', async () => {
+  const { app, ids, events, sitting, relaunch } = await reviewing(['A', 'B']);
+  fillDisk(app, true);
+  sitting.state.current.ink.add(line(1));
+  await sitting.mark('correct');
+  expect(events.onError).toHaveBeenCalledTimes(2);
+  expect([titleOf(sitting), sitting.state.queue.marked]).toEqual(['A', []]);
+  expect(await listSessions(app, ids[0])).toEqual([]);
+
+  fillDisk(app, false);
+  sitting.state.current.ink.add(line(2));
+  expect((await relaunch()).state.current.ink.strokes).toEqual([line(1), line(2)]);
+});
+
+test('a full sheet is saved with all that it took', async () => {
+  const { app, sitting } = await reviewing(['A']);
+  const { ink, sessionId } = sitting.state.current;
+  while (!ink.isFull) ink.add(line(1, 5000));
+  await sitting.mark('unsure');
+  expect(JSON.stringify(await getSessionInk(app, sessionId))).toBe(JSON.stringify(ink.strokes));
+});
+
+test('solving time leaves out the background and carries over a relaunch', async () => {
+  const { app, ids, sitting, relaunch } = await reviewing(['A']);
+  const pass = (ms) => app.clock.set(app.clock.now() + ms);
+  const { current } = sitting.state;
+  current.startClock();
+  pass(20_000);
+  current.stopClock();
+  await current.saveDraft();
+  pass(3_600_000);
+
+  const resumed = await relaunch();
+  resumed.state.current.startClock();
+  pass(5_000);
+  await resumed.mark('correct', 'concept');
+  expect(await listSessions(app, ids[0])).toMatchObject([{ durationMs: 25_000, cause: null }]);
+});
+
+test('a cause can be noted after the result', async () => {
+  const { app, ids, sitting } = await reviewing(['A']);
+  await sitting.mark('wrong');
+  await sitting.noteCause(sitting.state.queue.marked[0].sessionId, 'time');
+  expect(sitting.state.queue.marked).toMatchObject([{ cause: 'time' }]);
+  expect(await listSessions(app, ids[0])).toMatchObject([{ cause: 'time' }]);
+});
