@@ -8,6 +8,31 @@ CREATE TABLE `ai_results` (
 );
 --> statement-breakpoint
 CREATE INDEX `ai_results_by_question` ON `ai_results` (`question_id`,`kind`,`created_at`);--> statement-breakpoint
+CREATE TABLE `draft_strokes` (
+	`question_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`stroke` text NOT NULL,
+	PRIMARY KEY(`question_id`, `position`),
+	FOREIGN KEY (`question_id`) REFERENCES `drafts`(`question_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`question_id` text PRIMARY KEY NOT NULL,
+	`duration_ms` integer NOT NULL,
+	FOREIGN KEY (`question_id`) REFERENCES `questions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `review_queue` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`question_id` text NOT NULL,
+	`origin` text NOT NULL,
+	`session_id` text,
+	FOREIGN KEY (`question_id`) REFERENCES `questions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `review_queue_by_question` ON `review_queue` (`question_id`);--> statement-breakpoint
+CREATE INDEX `review_queue_by_session` ON `review_queue` (`session_id`);--> statement-breakpoint
 CREATE TABLE `paper_items` (
 	`paper_id` text NOT NULL,
 	`question_id` text NOT NULL,
