@@ -1,5 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 
+import { fakeAi } from '@/dev/ai/fake-ai';
+import { createMemorySecrets } from '@/dev/ai/memory-secrets';
+import { createMemoryDocuments } from '@/dev/documents/memory-documents';
+import { createFakeNotifier } from '@/dev/reminders/fake-notifier';
+import { createFakeShares } from '@/dev/sharing/fake-shares';
+import { FakeDateTimePicker } from '@/dev/system/fake-date-time-picker';
 import type { NewPhoto } from '@/lib/photos/photo';
 import { NO_EDITS } from '@/lib/photos/photo-edits';
 import type { Result } from '@/lib/schedule/session';
@@ -39,6 +45,13 @@ export function createTestServices() {
     databases: createMemoryDatabases(),
     files: createMemoryFiles(),
     preferences: createMemoryPreferences(),
+    secrets: createMemorySecrets(),
+    ai: fakeAi,
+    notifier: createFakeNotifier(),
+    shares: createFakeShares(),
+    documents: createMemoryDocuments(),
+    DateTimePicker: FakeDateTimePicker,
+    openSystemSettings: async (): Promise<void> => undefined,
   } satisfies Services;
 }
 

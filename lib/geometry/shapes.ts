@@ -13,10 +13,15 @@ export interface Rect extends Point, Size {}
 /** Four corners, clockwise from the top left. */
 export type Quad = readonly [Point, Point, Point, Point];
 
-export const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
 
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+export function distance(a: Point, b: Point): number {
+  'worklet';
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
 
 /** The scale at which `content` just fits inside `frame`. */
 export const scaleToFit = (content: Size, frame: Size): number =>

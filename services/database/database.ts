@@ -43,6 +43,8 @@ export async function prepareDatabase(connection: Connection): Promise<Database>
       // For `get`, drizzle takes the row itself, and undefined for none.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // This driver reads the casing only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 

@@ -37,11 +37,13 @@ export const questions = sqliteTable(
     lastReviewedOn: text(),
   },
   (t) => [
-    index('questions_by_due').on(t.archived, t.dueAt, t.createdAt, t.id),
+    index('questions_by_due').on(t.archived, t.dueAt, t.createdAt, t.id, t.lastReviewedOn),
     index('questions_by_age').on(t.archived, t.createdAt, t.id),
     index('questions_by_misses').on(t.archived, t.wrongStreakTotal, t.createdAt, t.id),
     index('questions_by_chronic').on(t.chronic, t.archived),
     index('questions_by_scope').on(t.scope, t.archived, t.createdAt, t.id),
+    index('questions_by_readiness').on(t.archived, t.scope, t.box, t.chronic, t.recentResults),
+    index('questions_by_cause').on(t.cause, t.addedOn, t.id),
     index('questions_by_source').on(t.sourceQuestionId),
   ],
 );
