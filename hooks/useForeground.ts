@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onReturn` each time the app comes back to the foreground. */
+export function useForeground(onReturn: () => void): void {
+  const handleReturn = useEffectEvent(onReturn);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') handleReturn();
+    });
+    return () => subscription.remove();
+  }, []);
+}

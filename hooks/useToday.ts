@@ -1,0 +1,5 @@
+import type { Day } from '@/lib/calendar/day';
+
+import { useAppSelector } from './useAppStore';
+
+export const useToday = (): Day => useAppSelector((state) => state.day);

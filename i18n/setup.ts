@@ -1,0 +1,32 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import en from './locales/en';
+import ko from './locales/ko';
+
+export const LANGUAGES = ['en', 'ko'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+const isLanguage = (code: unknown): code is Language => LANGUAGES.some((known) => known === code);
+
+/** The learner's choice if there is one, or else the first of the device's that we speak. */
+export function showLanguage(choice?: unknown): void {
+  const wanted = [choice, ...getLocales().map((locale) => locale.languageCode)];
+  const lng = wanted.find(isLanguage) ?? 'en';
+  if (i18next.isInitialized) {
+    if (i18next.language !== lng) void i18next.changeLanguage(lng);
+    return;
+  }
+  void i18next.use(initReactI18next).init({
+    lng,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, ko: { translation: ko } },
+    initAsync: false,
+    // Views show text as text, and the print document escapes for itself.
+    interpolation: { escapeValue: false },
+  });
+}

@@ -1,0 +1,25 @@
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+
+import type { Problem } from '@/lib/errors/app-error';
+import { describeError } from '@/lib/errors/describe-error';
+import type { AppContext } from '@/services/context';
+
+/** Each topic injects its own endpoints. */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<{ problem: Problem }>(),
+  // `Questions` covers all that follows from them: tags, sessions, the schedule and the forest.
+  tagTypes: ['Questions', 'Papers', 'AiResults', 'Settings'],
+  endpoints: () => ({}),
+});
+
+/** Turns a service function into an endpoint's `queryFn`. */
+export const run =
+  <Data, Arg = void>(service: (app: AppContext, arg: Arg, signal: AbortSignal) => Promise<Data>) =>
+  async (arg: Arg, { extra, signal }: BaseQueryApi) => {
+    try {
+      // RTK Query takes `undefined` for "no result".
+      return { data: ((await service(extra as AppContext, arg, signal)) ?? null) as Data };
+    } catch (error) {
+      return { error: { problem: describeError(error) } };
+    }
+  };
