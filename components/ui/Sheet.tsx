@@ -1,0 +1,125 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, size, space } from '@/constants/theme';
+import { useBackPress } from '@/hooks/useBackPress';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useWindowSize } from '@/hooks/useWindowSize';
+
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Scrim } from './Scrim';
+
+const FULL_HEIGHT = ['100%'];
+const SLIDE = { duration: 180 };
+
+interface Props {
+  title: string;
+  /** The learner wants it closed. It stays if it is still mounted once this has finished. */
+  onClose(): unknown;
+  closeLabel?: string;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A full-height sheet whose content scrolls. Mount it last in a screen that is not a tab. */
+export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, isPhone } = useWindowSize();
+  const sheet = useRef<BottomSheet>(null);
+  const [footerSize, measureFooter] = useMeasuredSize();
+  useBackPress(onClose, useIsFocused());
+
+  async function handleSwipedDown() {
+    await onClose();
+    sheet.current?.expand();
+  }
+
+  const sides = { paddingHorizontal: isPhone ? space.lg : space.xl };
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Scrim onPress={onClose} />
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={FULL_HEIGHT}
+        animationConfigs={SLIDE}
+        topInset={top + (isPhone ? space.md : space.xxl)}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        enablePanDownToClose
+        onClose={handleSwipedDown}
+        backgroundComponent={null}
+        handleComponent={Grip}
+        style={[styles.sheet, { marginHorizontal: Math.max(0, (width - size.sheet) / 2) }]}
+      >
+        <View style={[styles.header, sides]}>
+          <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            variant="secondary"
+            icon="close"
+            label={closeLabel ?? t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        <KeyboardAwareScrollView
+          bottomOffset={(footerSize?.height ?? 0) + space.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, sides, { paddingBottom: bottom + space.xl }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+        {footer && (
+          <KeyboardStickyView offset={{ opened: bottom }}>
+            <View
+              onLayout={measureFooter}
+              style={[styles.footer, sides, { paddingBottom: bottom + space.md }]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+      </BottomSheet>
+    </View>
+  );
+}
+
+const Grip = () => <View style={styles.grip} />;
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: colors.bar,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingBottom: space.md },
+  title: { flex: 1 },
+  content: { flexGrow: 1, gap: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.bar,
+  },
+});
