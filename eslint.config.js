@@ -5,7 +5,11 @@ const globals = require('globals');
 
 /** Each layer may import only from those after it. */
 const layers = ['app', 'components', 'hooks', 'store', 'services', 'lib'];
-const product = ['index.ts', ...[...layers, 'constants', 'i18n'].map((folder) => `${folder}/**`)];
+const product = [
+  'index.ts',
+  'start-app.tsx',
+  ...[...layers, 'constants', 'i18n'].map((folder) => `${folder}/**`),
+];
 const tests = ['**/*.test.*'];
 
 const noDev = { group: ['**/dev/**'], message: 'Only tests and benchmarks import from dev/.' };
@@ -86,6 +90,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...bannedSyntax, colourLiteral],
     },
   },
+  { files: ['dev/index.ts', ...tests], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['constants/theme.ts'], rules: { 'no-restricted-syntax': ['error', ...bannedSyntax] } },
   ...layers.map(oneWayImports),
   {

@@ -1,5 +1,6 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/react-native-skia/jestSetup');
+require('../photos/jest-setup');
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -11,3 +12,6 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// The first render of a screen also compiles it.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });

@@ -1,0 +1,3 @@
+export function ShareListener() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DevMenu() {
+  return null;
+}
