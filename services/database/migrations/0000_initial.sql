@@ -115,11 +115,13 @@ CREATE TABLE `questions` (
 	FOREIGN KEY (`source_question_id`) REFERENCES `questions`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `questions_by_due` ON `questions` (`archived`,`due_at`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `questions_by_due` ON `questions` (`archived`,`due_at`,`created_at`,`id`,`last_reviewed_on`);--> statement-breakpoint
 CREATE INDEX `questions_by_age` ON `questions` (`archived`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `questions_by_misses` ON `questions` (`archived`,`wrong_streak_total`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `questions_by_chronic` ON `questions` (`chronic`,`archived`);--> statement-breakpoint
 CREATE INDEX `questions_by_scope` ON `questions` (`scope`,`archived`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `questions_by_readiness` ON `questions` (`archived`,`scope`,`box`,`chronic`,`recent_results`);--> statement-breakpoint
+CREATE INDEX `questions_by_cause` ON `questions` (`cause`,`added_on`,`id`);--> statement-breakpoint
 CREATE INDEX `questions_by_source` ON `questions` (`source_question_id`);--> statement-breakpoint
 CREATE TABLE `tags` (
 	`key` text PRIMARY KEY NOT NULL,
