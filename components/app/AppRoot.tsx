@@ -68,5 +68,5 @@ function Screens({ launch, routes }: { launch: Launch; routes: Routes }) {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  root: { flex: 1, backgroundColor: colors.background },
 });

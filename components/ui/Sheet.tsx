@@ -58,6 +58,7 @@ export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
         enableContentPanningGesture={false}
         enableOverDrag={false}
         enablePanDownToClose
+        detached
         onClose={handleSwipedDown}
         backgroundComponent={null}
         handleComponent={Grip}
