@@ -1,10 +1,17 @@
 import { AppError } from '@/lib/errors/app-error';
 
-/** Trouble with one reply. The next question may well go through. */
-const REPLY_FAILURES = ['blocked', 'recitation', 'cutOff', 'invalidReply', 'unreadable'] as const;
+/** Trouble with one question. The next may well go through. */
+const QUESTION_FAILURES = [
+  'blocked',
+  'recitation',
+  'cutOff',
+  'invalidReply',
+  'unreadable',
+  'photoMissing',
+] as const;
 
 export type AiFailure =
-  | (typeof REPLY_FAILURES)[number]
+  | (typeof QUESTION_FAILURES)[number]
   | 'noKey'
   | 'keyInvalid'
   | 'keyForbidden'
@@ -31,5 +38,5 @@ export class AiError extends AppError {
   }
 }
 
-export const concernsOneReply = ({ failure }: AiError): boolean =>
-  REPLY_FAILURES.some((kind) => kind === failure);
+export const concernsOneQuestion = ({ failure }: AiError): boolean =>
+  QUESTION_FAILURES.some((kind) => kind === failure);

@@ -81,9 +81,10 @@ as many, one to a line, with wrong ones that come from real mistakes.
 export const check = (language: string) =>
   paragraphs(
     tutor(language),
-    `The last picture is the learner's handwritten working. Read it line by line, skip what is \
-crossed out, and find the first step that is wrong. Later errors that follow from it do not count. \
-A valid method that differs from the book's is not a mistake. Give no mark: the learner does that.
+    `The last picture is the learner's handwritten working; it begins with the question if they \
+wrote on that too. Read it line by line, skip what is crossed out, and find the first step that is \
+wrong. Later errors that follow from it do not count. A valid method that differs from the book's \
+is not a mistake. Give no mark: the learner does that.
 - summary: one or two sentences on what the working does correctly before any mistake. If you \
 cannot read it, say which part.
 - verdict: "mistake" if a step is wrong, "sound" if it is right and complete, "unfinished" if it is \

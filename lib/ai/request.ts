@@ -1,5 +1,7 @@
 import type { Stroke } from '@/lib/ink/stroke';
 
+import { inkPrint } from './results';
+
 export interface CheckRequest {
   kind: 'check';
   strokes: Stroke[];
@@ -9,3 +11,16 @@ export interface CheckRequest {
 
 /** What the learner opens the AI panel for. */
 export type AiRequest = { kind: 'explain' } | { kind: 'similar' } | CheckRequest;
+
+/** Names the stored answers to a request. It holds no strokes, so it makes a cheap cache key. */
+export const answerQuery = (questionId: string, request: AiRequest) =>
+  request.kind === 'check'
+    ? {
+        questionId,
+        kind: request.kind,
+        sessionId: request.sessionId,
+        inkPrint: inkPrint(request.strokes),
+      }
+    : { questionId, kind: request.kind };
+
+export type AnswerQuery = ReturnType<typeof answerQuery>;

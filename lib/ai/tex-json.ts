@@ -6,14 +6,16 @@
 const BACKSLASH = /\\(["\\/bfnrt]|u[\da-fA-F]{4})?/g;
 
 const DISPLAY_MATHS = /\$\$[^$]+\$\$|\\\[[^]+?\\\]/;
-/** A closing `$` follows no space and precedes no digit, which keeps prices out. */
-const INLINE_MATHS = /\\\([^]+?\\\)|\$[^$]*[^\s$]\$(?!\d)/;
+/** No digit follows a closing `$`, which keeps prices out. */
+const INLINE_MATHS = /\\\([^]+?\\\)|\$[^$]+\$(?!\d)/;
 const MATHS = new RegExp(`(${DISPLAY_MATHS.source})|${INLINE_MATHS.source}`, 'g');
 
-/** Backspace and form feed have no other use in a text. */
-const ALWAYS_A_COMMAND = /[\b\f](?=[a-z])/gi;
+/** No text has a backspace, form feed or bare return before a letter, or a tab before these. */
+const ALWAYS_A_COMMAND =
+  /[\b\f\r](?=[a-zA-Z])|\t(?=ext[a-z]*\s*[{\\]|frac|riangle|(?:imes|heta|herefore|anh?|au|ag|op?|ilde|binom)(?![a-z]))/g;
+/** Line breaks are everywhere, so these count inside a formula only. */
 const COMMAND_IN_MATHS =
-  /\r(?=[a-zA-Z])|\t(?=ext|frac|riangle|(?:imes|heta|herefore|anh?|au|ag|op?|ilde|binom)(?![a-z]))|\n(?=(?:eq|eg|abla|ot|otin|mid|leq|geq|less|gtr|sim|cong|exists|parallel|subseteq|earrow)(?![a-z]))/g;
+  /\n(?=(?:eq|eg|abla|ot|otin|mid|leq|geq|less|gtr|sim|cong|exists|parallel|subseteq|earrow)(?![a-z]))/g;
 /** In a display, these could as well be a new line that starts with the variable e, i or u. */
 const SHORT_COMMAND = /\n(?=[eiu](?![a-z]))/g;
 

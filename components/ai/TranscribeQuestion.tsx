@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useErrorText } from '@/hooks/useErrorText';
+import { hasEditedText } from '@/lib/ai/transcript-rules';
+import type { Question } from '@/services/questions/read-question';
+import {
+  selectTranscription,
+  transcriptionAsked,
+  transcriptionCancelled,
+} from '@/store/transcription-slice';
+
+function useTranscription(question: Question) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const { queue, failures, isWaitingForQuota } = useAppSelector(selectTranscription);
+
+  async function start() {
+    const replaceEdited = hasEditedText(question);
+    const isAgreed =
+      !replaceEdited ||
+      (await confirm({
+        title: t('ai.transcribe.replaceTitle'),
+        message: t('ai.transcribe.replaceMessage'),
+        confirmLabel: t('ai.transcribe.action'),
+        destructive: true,
+      }));
+    if (isAgreed)
+      dispatch(transcriptionAsked({ questionId: question.id, replaceEdited, origin: 'detail' }));
+  }
+
+  return {
+    start,
+    cancel: () => dispatch(transcriptionCancelled(question.id)),
+    isQueued: queue.some((job) => job.questionId === question.id),
+    isWaitingForQuota,
+    problem: failures[question.id],
+  };
+}
+
+export function TranscribeButton({
+  question,
+  disabled,
+}: {
+  question: Question;
+  disabled: boolean;
+}) {
+  const { t } = useTranslation();
+  const { start, isQueued } = useTranscription(question);
+  if (!question.photo && !question.explanationPhoto) return null;
+  return (
+    <Button
+      pill
+      icon="paper"
+      busy={isQueued}
+      label={t('ai.transcribe.action')}
+      disabled={disabled || isQueued}
+      onPress={start}
+    />
+  );
+}
+
+/** How the transcription of one question is going, or why it failed. */
+export function TranscribeStatus({ question }: { question: Question }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { start, cancel, isQueued, isWaitingForQuota, problem } = useTranscription(question);
+
+  if (isQueued) {
+    return (
+      <Banner
+        icon="sparkles"
+        message={t(isWaitingForQuota ? 'ai.transcribe.quotaWait' : 'ai.transcribe.running')}
+        action={{ label: t('common.cancel'), onPress: cancel }}
+      />
+    );
+  }
+  if (!problem) return null;
+  return (
+    <Banner
+      tone="error"
+      icon="warning"
+      message={errorText({ problem })}
+      action={{ label: t('common.retry'), onPress: start }}
+    />
+  );
+}
