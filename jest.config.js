@@ -9,6 +9,7 @@ const untranspiled = [
   'react-redux',
   'immer',
   'marked',
+  'modern-tar',
   'standard-navigation',
 ];
 

@@ -25,7 +25,7 @@ export function createMemoryDocuments(): MemoryDocuments {
     createInFolder: create,
     createForSharing: create,
     shareCopy: async (sourceUri) => void documents.sharedCopies.push(sourceUri),
-    clearShared: async () => undefined,
+    clearLeftovers: async () => undefined,
     clearCaches: async () => undefined,
     sha256: (bytes) => webcrypto.subtle.digest('SHA-256', bytes),
   };

@@ -35,7 +35,7 @@ export const previewDocuments: Documents = {
   createForSharing: createDownload,
   shareCopy: async (sourceUri, { name }) => download(sourceUri, name),
   // A download leaves no copy with the app.
-  clearShared: async () => undefined,
+  clearLeftovers: async () => undefined,
   clearCaches: async () => undefined,
   sha256,
 };

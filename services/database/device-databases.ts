@@ -21,7 +21,8 @@ export const deviceDatabases: DatabaseHost = {
             await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
           return await cursor.getAllAsync();
         } finally {
-          await statement.finalizeAsync();
+          // This fails only after the statement has, and would hide the reason, such as a full disk.
+          await statement.finalizeAsync().catch(() => undefined);
         }
       },
       close: () => database.closeAsync(),

@@ -9,11 +9,20 @@ import type { DocumentKind, Documents, NewDocument, StoredDocument } from './doc
 import { sha256 } from './sha256';
 
 const OUTBOX = 'outbox';
+/** The photo modules leave their copies here, location data included. */
+const PHOTO_CACHES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+/** A photo that was picked just before Android ended the app is still wanted after the restart. */
+const KEEP_PHOTOS_MS = 60 * 60 * 1000;
 const READ_ATTEMPTS = 4;
 /** Where iOS puts the copy that it makes of every picked file. */
 const PICKER_COPY = /\/tmp\/[^/]+-Inbox\/[^/]+$/;
 
 let thisLaunch: string | undefined;
+
+function cached(folderName: string) {
+  const folder = new Directory(Paths.cache, folderName);
+  return folder.exists ? folder.list() : [];
+}
 
 function outboxFile({ name }: DocumentKind): File {
   thisLaunch ??= randomUUID();
@@ -96,10 +105,12 @@ export const deviceDocuments: Documents = {
     await share(file, kind);
   },
 
-  async clearShared() {
-    const outbox = new Directory(Paths.cache, OUTBOX);
-    if (!outbox.exists) return;
-    for (const launch of outbox.list()) if (launch.name !== thisLaunch) launch.delete();
+  async clearLeftovers() {
+    for (const launch of cached(OUTBOX)) if (launch.name !== thisLaunch) launch.delete();
+    for (const photo of PHOTO_CACHES.flatMap(cached)) {
+      const age = Date.now() - (photo.info().modificationTime ?? 0);
+      if (age > KEEP_PHOTOS_MS) photo.delete();
+    }
   },
 
   async clearCaches() {

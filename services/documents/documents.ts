@@ -11,6 +11,7 @@ export interface PickedDocument extends StoredDocument {
 }
 
 export interface NewDocument {
+  /** The caller may reuse `bytes` once this has resolved. */
   append(bytes: Uint8Array): Promise<void>;
   /** What has really arrived at the destination. */
   readBack(): Promise<StoredDocument>;
@@ -32,8 +33,11 @@ export interface Documents {
   /** Starts a file that `deliver` hands to the share sheet. */
   createForSharing(kind: DocumentKind): Promise<NewDocument>;
   shareCopy(sourceUri: string, kind: DocumentKind): Promise<void>;
-  /** Removes what earlier launches shared. Another app may still be reading this launch's. */
-  clearShared(): Promise<void>;
+  /**
+   * Removes what earlier launches shared, and old copies from the camera and the gallery. Another
+   * app may still be reading what this launch has shared.
+   */
+  clearLeftovers(): Promise<void>;
   /** Removes every cached file and image, shared files included. */
   clearCaches(): Promise<void>;
   sha256(bytes: Uint8Array): Promise<ArrayBuffer>;

@@ -1,8 +1,7 @@
-import type { DatabaseHost } from '@/services/database/connection';
+import { AppError } from '@/lib/errors/app-error';
 import { prepareDatabase, type Database } from '@/services/database/database';
-import type { FileStore } from '@/services/files/file-store';
 
-import { currentGeneration, databaseName, imageFolder } from './generations';
+import { currentGeneration, databaseName, imageFolder, type Storage } from './generations';
 
 /** The learner's records and the folder of images that they name. */
 export interface Notebook extends Database {
@@ -11,17 +10,24 @@ export interface Notebook extends Database {
   imagePath(name: string): string;
 }
 
-interface Storage {
-  databases: DatabaseHost;
-  files: FileStore;
-}
-
 export async function openGeneration(
-  { databases }: Storage,
+  { databases, files }: Storage,
   generation: number,
 ): Promise<Notebook> {
-  const database = await prepareDatabase(await databases.open(databaseName(generation)));
-  return { ...database, generation, imagePath: (name) => `${imageFolder(generation)}/${name}` };
+  const images = imageFolder(generation);
+  const connection = await databases.open(databaseName(generation));
+  try {
+    // SQLite takes a missing or emptied file for a new database. Photos show that it is not new.
+    const tables = await connection.query('select 1 from sqlite_schema limit 1', []);
+    if (tables.length === 0 && (await files.list(images)).length > 0) {
+      throw new AppError('backup.errors.databaseLost');
+    }
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  const database = await prepareDatabase(connection);
+  return { ...database, generation, imagePath: (name) => `${images}/${name}` };
 }
 
 export const openNotebook = async (storage: Storage): Promise<Notebook> =>
