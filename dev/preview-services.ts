@@ -10,6 +10,7 @@ import { previewAi } from './ai/preview-ai';
 import { previewClock } from './clock';
 import { previewDocuments } from './documents/preview-documents';
 import { browserFiles } from './files/browser-files';
+import { previewPrinter } from './printing/preview-printer';
 import { previewNotifier } from './reminders/preview-notifier';
 import { previewShares } from './sharing/preview-shares';
 import { PreviewDateTimePicker } from './system/PreviewDateTimePicker';
@@ -32,6 +33,7 @@ export const previewServices = {
   ai: previewAi,
   notifier: previewNotifier,
   shares: previewShares,
+  printer: previewPrinter,
   documents: previewDocuments,
   DateTimePicker: PreviewDateTimePicker,
   openSystemSettings: openPreviewSettings,

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { showLanguage } from '@/i18n/setup';
 import type { AppContext, Services } from '@/services/context';
 import { openNotebook } from '@/services/notebook/notebook';
+import { reconcileApiKey } from '@/services/secrets/api-key';
 import { api } from '@/store/api';
 import { languagePreference } from '@/store/settings-api';
 import { createStore, type AppStore } from '@/store/store';
@@ -20,6 +21,8 @@ async function open(services: Services, isRestart: boolean): Promise<Launch> {
   showLanguage(preferences?.[languagePreference.name]);
   try {
     const app = { ...services, notebook: await openNotebook(services) };
+    // On a full disk the flag cannot be put right, but the notebook must still open.
+    await reconcileApiKey(app).catch(() => undefined);
     return { status: 'open', app, store: createStore(app, preferences), isRestart };
   } catch (error) {
     return { status: 'failed', error };

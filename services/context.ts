@@ -6,6 +6,7 @@ import type { Documents } from './documents/documents';
 import type { FileStore } from './files/file-store';
 import type { Notebook } from './notebook/notebook';
 import type { PreferenceStore } from './preferences/preference-store';
+import type { Printer } from './printing/printer';
 import type { Notifier } from './reminders/notifier';
 import type { SecretStore } from './secrets/secret-store';
 import type { ShareInbox } from './sharing/share-inbox';
@@ -23,6 +24,7 @@ export interface Services {
   ai: AiClient;
   notifier: Notifier;
   shares: ShareInbox;
+  printer: Printer;
   documents: Documents;
   DateTimePicker: DateTimePicker;
   openSystemSettings(): Promise<void>;

@@ -6,6 +6,7 @@ import { deviceDatabases } from './database/device-databases';
 import { deviceDocuments } from './documents/device-documents';
 import { deviceFiles } from './files/device-files';
 import { devicePreferences } from './preferences/device-preferences';
+import { devicePrinter } from './printing/device-printer';
 import { deviceNotifier } from './reminders/device-notifier';
 import { deviceSecrets } from './secrets/device-secrets';
 import { deviceShares } from './sharing/device-shares';
@@ -22,6 +23,7 @@ export const createDeviceServices = (): Services => ({
   ai: createGeminiClient(),
   notifier: deviceNotifier,
   shares: deviceShares,
+  printer: devicePrinter,
   documents: deviceDocuments,
   DateTimePicker: DeviceDateTimePicker,
   openSystemSettings: openDeviceSettings,

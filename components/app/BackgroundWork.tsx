@@ -1,3 +1,4 @@
+import { BackgroundTranscription } from '@/components/ai/BackgroundTranscription';
 import { Housekeeping } from '@/components/backup/Housekeeping';
 import { CaptureResume } from '@/components/capture/CaptureResume';
 import { ReminderSync } from '@/components/reminders/ReminderSync';
@@ -16,6 +17,7 @@ export function BackgroundWork() {
       <CaptureResume />
       <ShareListener />
       <ReminderSync />
+      <BackgroundTranscription />
       <Housekeeping />
     </>
   );

@@ -58,6 +58,7 @@ const SYMBOLS = {
   retry: ['arrow.clockwise', 'refresh'],
   rotate: ['rotate.right', 'rotate_right'],
   search: ['magnifyingglass', 'search'],
+  select: ['checkmark.circle', 'check_circle'],
   share: ['square.and.arrow.up', 'share'],
   shuffle: ['shuffle', 'shuffle'],
   skip: ['forward.end', 'skip_next'],
@@ -67,6 +68,9 @@ const SYMBOLS = {
   trash: ['trash', 'delete'],
   tree: ['leaf', 'park'],
   undo: ['arrow.uturn.backward', 'undo'],
+  zoomIn: ['plus.magnifyingglass', 'zoom_in'],
+  zoomOut: ['minus.magnifyingglass', 'zoom_out'],
+  stop: ['stop.fill', 'stop'],
   warning: ['exclamationmark.triangle', 'warning'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { fakeAi } from '@/dev/ai/fake-ai';
 import { createMemorySecrets } from '@/dev/ai/memory-secrets';
 import { createMemoryDocuments } from '@/dev/documents/memory-documents';
+import { createMemoryPrinter } from '@/dev/printing/memory-printer';
 import { createFakeNotifier } from '@/dev/reminders/fake-notifier';
 import { createFakeShares } from '@/dev/sharing/fake-shares';
 import { FakeDateTimePicker } from '@/dev/system/fake-date-time-picker';
@@ -49,6 +50,7 @@ export function createTestServices() {
     ai: fakeAi,
     notifier: createFakeNotifier(),
     shares: createFakeShares(),
+    printer: createMemoryPrinter(),
     documents: createMemoryDocuments(),
     DateTimePicker: FakeDateTimePicker,
     openSystemSettings: async (): Promise<void> => undefined,

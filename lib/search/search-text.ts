@@ -5,7 +5,7 @@ const ACCENTS = /[\u0300-\u036F]/g;
 const HANGUL_SYLLABLES = /[가-힣]+/g;
 
 /** Spaces go too, because Korean is spaced in more than one correct way. */
-const fold = (text: string): string =>
+export const fold = (text: string): string =>
   text
     .normalize('NFKD')
     .toUpperCase()

@@ -6,6 +6,7 @@ import type { PhotoRole } from '@/lib/questions/kinds';
 import type { AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
 import { photos, questions, questionTexts } from '@/services/database/schema/questions';
+import { among } from '@/services/database/sql-helpers';
 
 export type QuestionTexts = Omit<typeof questionTexts.$inferSelect, 'questionId'>;
 
@@ -20,27 +21,35 @@ export const tagNames = () =>
     where question_tags.question_id = questions.id
   )`.mapWith((json: string): string[] => JSON.parse(json));
 
-export async function readQuestion(db: Db, id: string): Promise<Question | null> {
-  const { questionId: _text, ...textColumns } = getTableColumns(questionTexts);
+/** In the order of `ids`, without those that are gone. */
+export async function readQuestions(db: Db, ids: readonly string[]): Promise<Question[]> {
+  const { questionId: _text, ...texts } = getTableColumns(questionTexts);
   const { questionId: _photo, role, ...photo } = getTableColumns(photos);
   const rows = await db
-    .select({ question: getTableColumns(questions), textColumns, tags: tagNames(), role, photo })
+    .select({ fields: getTableColumns(questions), texts, tags: tagNames(), role, photo })
     .from(questions)
     .innerJoin(questionTexts, eq(questionTexts.questionId, questions.id))
     .leftJoin(photos, eq(photos.questionId, questions.id))
-    .where(eq(questions.id, id));
+    .where(among(questions.id, ids));
 
-  const [first] = rows;
-  if (!first) return null;
-  const photoFor = (wanted: PhotoRole) => rows.find((row) => row.role === wanted)?.photo ?? null;
-  return {
-    ...first.question,
-    ...first.textColumns,
-    tags: first.tags,
-    photo: photoFor('question'),
-    explanationPhoto: photoFor('explanation'),
-  };
+  // A question comes in one row for each of its photos.
+  const byId = new Map<string, Question>();
+  for (const row of rows) {
+    const question = byId.get(row.fields.id) ?? {
+      ...row.fields,
+      ...row.texts,
+      tags: row.tags,
+      photo: null,
+      explanationPhoto: null,
+    };
+    question[row.role === 'explanation' ? 'explanationPhoto' : 'photo'] = row.photo;
+    byId.set(question.id, question);
+  }
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
+
+export const readQuestion = async (db: Db, id: string): Promise<Question | null> =>
+  (await readQuestions(db, [id]))[0] ?? null;
 
 export async function requireQuestion(db: Db, id: string): Promise<Question> {
   const question = await readQuestion(db, id);

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import type { Option } from '@/components/ui/Segmented';
+import { useScopes, useTags } from '@/hooks/useLabels';
+import { isFiltering, type QuestionFilter } from '@/lib/questions/filter';
+import { CATEGORIES, LEVELS } from '@/lib/questions/kinds';
+import type { Label } from '@/services/questions/labels';
+
+import { ChoiceChip } from './ChoiceChip';
+
+const asOption = ({ name }: Label) => ({ value: name, label: name });
+
+interface Props {
+  filter: QuestionFilter;
+  onChange(filter: QuestionFilter): void;
+}
+
+export function FilterBar({ filter, onChange }: Props) {
+  const { t } = useTranslation();
+  const scopes = useScopes();
+  const tags = useTags();
+
+  const choice = <Key extends 'scope' | 'tag' | 'category' | 'level'>(
+    key: Key,
+    options: Option<QuestionFilter[Key]>[],
+  ) => (
+    <ChoiceChip
+      label={t(`library.filters.${key}`)}
+      options={options}
+      value={filter[key]}
+      onChange={(value) => onChange({ ...filter, [key]: value })}
+      onClear={() => onChange({ ...filter, [key]: undefined })}
+    />
+  );
+
+  const toggle = (key: 'chronic' | 'archived') => (
+    <Chip
+      label={t(`common.${key}`)}
+      selected={filter[key] ?? false}
+      onPress={() => onChange({ ...filter, [key]: !filter[key] })}
+    />
+  );
+
+  return (
+    <ChipRow scroll>
+      {isFiltering({ ...filter, search: undefined }) && (
+        <Chip
+          icon="close"
+          label={t('library.clearFilters')}
+          text={t('library.clear')}
+          onPress={() => onChange({})}
+        />
+      )}
+      {choice('scope', scopes.map(asOption))}
+      {choice('tag', tags.map(asOption))}
+      {choice(
+        'category',
+        CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
+      )}
+      {choice(
+        'level',
+        LEVELS.map((level) => ({ value: level, label: t('common.level', { level }) })),
+      )}
+      {toggle('chronic')}
+      {toggle('archived')}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,108 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { TouchableRow } from '@/components/ui/Touchable';
+import { colors, radius, space } from '@/constants/theme';
+import { useDueText } from '@/hooks/useDueText';
+import type { Card } from '@/services/questions/cards';
+
+import { CardPicture } from './CardPicture';
+
+interface Props {
+  card: Card;
+  /** Its scope's colour. */
+  color: string;
+  onPress(card: Card): void;
+  onLongPress?(card: Card): void;
+  /** Leave it out where cards are not being selected. */
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export const QuestionCard = memo(function QuestionCard({
+  card,
+  color,
+  onPress,
+  onLongPress,
+  selected,
+  style,
+  testID,
+}: Props) {
+  const { t } = useTranslation();
+  const dueText = useDueText();
+  const status = [dueText(card), card.chronic && t('common.chronic')].filter(Boolean).join(', ');
+  return (
+    <TouchableRow
+      testID={testID}
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      label={card.title}
+      accessibilityHint={status}
+      onPress={() => onPress(card)}
+      onLongPress={onLongPress && (() => onLongPress(card))}
+      style={[styles.card, { borderColor: selected ? colors.accent : color }, style]}
+    >
+      <CardPicture card={card} style={[styles.picture, card.scope !== '' && styles.underScope]} />
+      {card.scope ? (
+        <View style={styles.scope}>
+          <Badge label={card.scope} color="text" dotColor={color} />
+        </View>
+      ) : null}
+      {selected !== undefined && (
+        <View style={[styles.tick, selected && styles.ticked]}>
+          {selected && <Icon name="check" size={18} color="accent" />}
+        </View>
+      )}
+      <View style={styles.caption}>
+        <AppText variant="action" numberOfLines={2}>
+          {card.title}
+        </AppText>
+        <View style={styles.facts}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.due}>
+            {dueText(card)}
+          </AppText>
+          {card.chronic && <Icon name="chronic" size={16} color="wrong" />}
+          {card.wrongStreakTotal > 0 && (
+            <AppText variant="caption" color={card.chronic ? 'wrong' : 'textMuted'}>
+              {`✕ ${card.wrongStreakTotal}`}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </TouchableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 2,
+    backgroundColor: colors.card,
+  },
+  picture: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  underScope: { paddingTop: 36 },
+  scope: { position: 'absolute', top: 6, left: 6, right: 40, flexDirection: 'row' },
+  tick: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.onPaperMuted,
+    backgroundColor: colors.paper,
+  },
+  ticked: { borderColor: colors.onPaper, backgroundColor: colors.onPaper },
+  caption: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  due: { flex: 1 },
+});

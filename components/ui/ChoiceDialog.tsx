@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, size } from '@/constants/theme';
+import { fold } from '@/lib/search/search-text';
+
+import { Dialog } from './Dialog';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import type { Option } from './Segmented';
+import { TextField } from './TextField';
+
+/** A longer list gets a field that narrows it, and shows only this many at once. */
+const SHORT_LIST = 12;
+const MOST_SHOWN = 100;
+
+interface Props<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  value?: Value;
+  onChoose(value: Value): void;
+  onClose(): void;
+}
+
+export function ChoiceDialog<Value>({ title, options, value, onChoose, onClose }: Props<Value>) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const shown = options
+    .filter(({ label }) => fold(label).includes(fold(typed)))
+    .slice(0, MOST_SHOWN);
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={[{ label: t('common.cancel'), onPress: onClose }]}
+    >
+      {options.length > SHORT_LIST && (
+        <TextField
+          label={t('common.findInList')}
+          placeholder={t('common.findInList')}
+          hideLabel
+          icon="search"
+          onChangeText={setTyped}
+        />
+      )}
+      <View role="radiogroup" aria-label={title}>
+        {shown.map((option) => (
+          <ListRow
+            key={`${typeof option.value} ${option.value}`}
+            role="radio"
+            aria-checked={option.value === value}
+            label={option.label}
+            onPress={() => onChoose(option.value)}
+            style={[styles.option, option.value === value && styles.chosen]}
+          >
+            {option.value === value && <Icon name="check" />}
+          </ListRow>
+        ))}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { minHeight: size.touch, borderRadius: radius.control },
+  chosen: { backgroundColor: colors.tintSoft },
+});

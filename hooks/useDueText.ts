@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Day } from '@/lib/calendar/day';
+
+import { useDates } from './useDates';
+
+/** "Due tomorrow", or "Archived" for a question that is out of the schedule. */
+export function useDueText() {
+  const { t } = useTranslation();
+  const { relative } = useDates();
+  return ({ archived, dueAt }: { archived: boolean; dueAt: Day }): string =>
+    archived ? t('common.archived') : t('question.due', { when: relative(dueAt) });
+}
