@@ -10,9 +10,11 @@ export const heightOf = (box: Box): number => box.bottom - box.top;
 export const centreX = (box: Box): number => (box.left + box.right) / 2;
 export const centreY = (box: Box): number => (box.top + box.bottom) / 2;
 
-/** The height that two boxes have in common; negative when there is a gap between them. */
-export const sharedHeight = (a: Box, b: Box): number =>
-  Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+export function isCentredIn(area: Box, box: Box): boolean {
+  const x = centreX(box);
+  const y = centreY(box);
+  return x > area.left && x <= area.right && y > area.top && y <= area.bottom;
+}
 
 export function growToHold(box: Box, other: Box): void {
   if (other.left < box.left) box.left = other.left;

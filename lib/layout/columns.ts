@@ -1,4 +1,4 @@
-import { boxAround, centreX, centreY, heightOf, type Box } from './box';
+import { boxAround, centreX, heightOf, isCentredIn, type Box } from './box';
 import type { Line } from './lines';
 
 const NARROWEST_COLUMN = 14;
@@ -32,7 +32,7 @@ function findGutter(sentences: readonly Line[], unit: number): number | undefine
       else if (line.left >= x) after++;
     }
     const share = (sentences.length - before - after + 0.5) / Math.min(before, after);
-    if (share < (best?.share ?? 0.15)) best = { from: x, to: x, share };
+    if (share < (best?.share ?? 0.25)) best = { from: x, to: x, share };
     else if (share === best?.share && x - best.to < 1.5 * step) best.to = x;
   }
   return best && Math.max(best.from, Math.min((best.from + best.to) / 2, best.to - 2 * unit));
@@ -57,10 +57,4 @@ export function findColumns(
     { ...body, right: cut },
     { ...body, left: cut },
   ].flatMap((side) => findColumns(side, sentences, rules, unit));
-}
-
-export function isCentredIn(area: Box, box: Box): boolean {
-  const x = centreX(box);
-  const y = centreY(box);
-  return x > area.left && x <= area.right && y > area.top && y <= area.bottom;
 }

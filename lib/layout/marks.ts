@@ -5,6 +5,7 @@ import { quantile } from './statistics';
 /** A patch of connected ink: a letter, a word, a box, a stroke of a figure. */
 export interface Mark extends Box {
   runs: Run[];
+  isColoured: boolean;
 }
 
 /** For each run, an earlier run of the same mark, or itself if it is the mark's first. */
@@ -33,7 +34,7 @@ function gatherMarks(runs: readonly Run[], links: Int32Array): Mark[] {
     const run = runs[i]!;
     let mark = markOfRun[links[i]!];
     if (!mark) {
-      mark = { left: run.from, top: run.y, right: run.to, bottom: 0, runs: [] };
+      mark = { left: run.from, top: run.y, right: run.to, bottom: 0, runs: [], isColoured: false };
       marks.push(mark);
     }
     markOfRun.push(mark);
@@ -51,13 +52,13 @@ export function* findMarks(runs: readonly Run[]): Generator<void, Mark[]> {
   return gatherMarks(runs, links).filter((mark) => widthOf(mark) + heightOf(mark) > 2);
 }
 
-/** The height of a letter in the body text. Every later distance is a multiple of this unit. */
+/** The height of a letter in the body text. */
 export function measureUnit(marks: readonly Mark[]): number {
   // Counting each mark once for every stroke that a row crosses lets letters outvote specks.
   const heights: number[] = [];
   for (const mark of marks) {
     const height = heightOf(mark);
-    if (height < 4 || widthOf(mark) < 0.4 * height) continue;
+    if (mark.isColoured || height < 4 || widthOf(mark) < 0.4 * height) continue;
     const votes = Math.min(6, Math.floor(mark.runs.length / 5));
     for (let i = 0; i < votes; i++) heights.push(height);
   }
@@ -66,3 +67,6 @@ export function measureUnit(marks: readonly Mark[]): number {
 
 export const isLettering = (mark: Box, unit: number): boolean =>
   heightOf(mark) >= 0.45 * unit && heightOf(mark) <= 1.7 * unit;
+
+export const isSpeck = (mark: Box, unit: number): boolean =>
+  widthOf(mark) + heightOf(mark) <= 0.7 * unit;

@@ -49,16 +49,30 @@ export const quadInPhoto = (view: Perspective, { left, top, right, bottom }: Box
 
 /** The mark with its box in page coordinates. */
 export function straighten(view: Perspective, mark: Mark, unit: number): Mark {
-  const { runs } = mark;
+  const { runs, isColoured } = mark;
   const halfWidth = (mark.right - mark.left) / 2;
   const halfHeight = (mark.bottom - mark.top) / 2;
   // Tilt hardly changes the size of a single letter, so moving its centre is enough.
   if (halfWidth + halfHeight < 1.5 * unit) {
     const { x, y } = toPage(view, mark.left + halfWidth, mark.top + halfHeight);
     const left = x - halfWidth;
-    return { left, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight, runs };
+    return {
+      left,
+      top: y - halfHeight,
+      right: x + halfWidth,
+      bottom: y + halfHeight,
+      runs,
+      isColoured,
+    };
   }
-  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity, runs };
+  const box = {
+    left: Infinity,
+    top: Infinity,
+    right: -Infinity,
+    bottom: -Infinity,
+    runs,
+    isColoured,
+  };
   for (const run of runs) {
     const reach = (run.to - run.from) / 2;
     const { x, y } = toPage(view, run.from + reach, run.y + 0.5);

@@ -1,52 +1,77 @@
-import { centreY, heightOf, widthOf, type Box } from './box';
-import type { Line } from './lines';
-import { median, sum } from './statistics';
+import { widthOf } from './box';
+import type { Row } from './rows';
+import { quantile, shareOf } from './statistics';
 
-/** A row of text, as it looks at its left end. */
-interface Row extends Box {
-  /** The blank above its first words, in units. */
-  gap: number;
+const SAME_MARGIN = 0.45;
+const HANGING_INDENT = 0.6;
+/** In pixels: smaller print often loses the dot after a number. */
+const LEGIBLE_UNIT = 13;
+
+/** The leftmost of the rows, unless those are section headings with numbered rows further in. */
+function findMargin(anchors: readonly Row[], rows: readonly Row[], unit: number): number {
+  const rowsAt = (x: number) => rows.filter((row) => Math.abs(row.left - x) < SAME_MARGIN * unit);
+  const numbersAt = (x: number) => rowsAt(x).filter((row) => row.isNumbered).length;
+  const lefts = anchors.map((row) => row.left).sort((a, b) => a - b);
+  const outermost = lefts[0] ?? Infinity;
+  if (numbersAt(outermost) > 0) return outermost;
+  const numbered = lefts.find(
+    (x) => x < outermost + 4 * unit && numbersAt(x) >= Math.max(2, 0.35 * rowsAt(x).length),
+  );
+  return numbered ?? outermost;
 }
 
-function findRows(lines: readonly Line[], marks: readonly Box[], unit: number): Row[] {
-  const rows: Line[][] = [];
-  for (const line of lines) {
-    const first = line.marks[0]!;
-    const row = rows.find((parts) => {
-      const last = parts[parts.length - 1]!;
-      return Math.abs(last.level - centreY(first)) < 0.6 * unit;
-    });
-    if (row) row.push(line);
-    else rows.push([line]);
+/** The rows on the margin, which is followed from row to row where the page bends. */
+function followMargin(rows: readonly Row[], margin: number, unit: number): Row[] {
+  const found = rows.filter((row) => Math.abs(row.left - margin) < SAME_MARGIN * unit);
+  for (const row of [...rows, ...[...rows].reverse()]) {
+    const follows = (other: Row) =>
+      Math.abs(other.left - row.left) < 0.25 * unit && Math.abs(other.top - row.top) < 8 * unit;
+    if (!found.includes(row) && found.some(follows)) found.push(row);
   }
-  return rows
-    .filter((parts) => sum(parts.map(widthOf)) >= 3 * unit)
-    .map((parts) => {
-      const { left } = parts[0]!;
-      const right = left + 6 * unit;
-      const words = parts.flatMap((part) => part.marks).filter((mark) => mark.left < right);
-      const level = median(words.map(centreY));
-      const top = level - unit / 2;
-      let above = -Infinity;
-      for (const mark of marks) {
-        if (mark.left < right && mark.top < top - 0.5 * unit && mark.bottom > above) {
-          if (mark.bottom < level || heightOf(mark) > 4 * unit) above = mark.bottom;
-        }
-      }
-      const end = parts[parts.length - 1]!.right;
-      return { left, top, right: end, bottom: top + unit, gap: (top - above) / unit };
-    })
-    .sort((a, b) => a.top - b.top);
+  return rows.filter((row) => found.includes(row));
 }
 
-/** The heights at which questions begin in a column. */
-export function findStarts(lines: readonly Line[], marks: readonly Box[], unit: number): number[] {
-  // A negative gap means that the row is inside a box or beside a figure.
-  const rows = findRows(lines, marks, unit).filter((row) => row.gap > -0.5);
-  const usualGap = Math.min(1, median(rows.map((row) => row.gap)));
+export interface Starts {
+  /** The first row of each question or passage. */
+  questions: Row[];
+  /** Rows that end the question above and belong to none. */
+  headings: Row[];
+}
+
+/** A question starts on the margin, after a blank, with a number, or above an indented row. */
+export function findStarts(allRows: readonly Row[], unit: number): Starts {
+  const rows = allRows.filter((row) => !row.isBoxed && row.isPrinted);
+  const gaps = rows.map((row) => row.gap);
+  const usualGap = Math.min(1.6, quantile(gaps, 0.35));
   const isSetOff = (row: Row) => row.gap >= usualGap + 0.5;
-  const margin = Math.min(...rows.filter(isSetOff).map((row) => row.left));
+  const hangs = (row: Row) =>
+    (allRows[allRows.indexOf(row) + 1]?.left ?? row.left) - row.left >= HANGING_INDENT * unit;
+
+  const anchors = rows.filter((row) => isSetOff(row) || (row.isNumbered && hangs(row)));
+  const margin = findMargin(anchors, rows, unit);
   const indent = (row: Row) => (row.left - margin) / unit;
-  const atMargin = rows.filter((row) => Math.abs(indent(row)) < 0.45);
-  return atMargin.filter(isSetOff).map((row) => row.top);
+  const headings = rows.filter((row) => indent(row) < -0.8 && widthOf(row) > 6 * unit);
+  const flush = followMargin(rows, margin, unit);
+
+  if (flush.length < 0.4 * rows.length || shareOf(flush, hangs) > 0.6) {
+    const outdented = rows.filter((row) =>
+      row.isNumbered && hangs(row) && isSetOff(row)
+        ? Math.abs(indent(row)) < 2 * SAME_MARGIN
+        : Math.abs(indent(row)) < SAME_MARGIN,
+    );
+    // Where blanks part the questions, an outdented row without one is only a ticked choice.
+    const isSpaced = shareOf(outdented.slice(1), isSetOff) >= 0.3 || outdented.length < 3;
+    const questions = outdented.filter(
+      (row) => isSetOff(row) || (hangs(row) && (!isSpaced || (row.isNumbered && row.gap > 0.9))),
+    );
+    return { questions, headings };
+  }
+
+  // Nothing is indented, so only numbers and blanks tell a question from a paragraph.
+  const widest = Math.max(...rows.map(widthOf));
+  const trustsNumbers = unit >= LEGIBLE_UNIT && flush[0]?.isNumbered;
+  const questions = flush.filter((row) =>
+    row.isNumbered ? isSetOff(row) || widthOf(row) > widest / 2 : isSetOff(row) && !trustsNumbers,
+  );
+  return { questions, headings };
 }

@@ -11,3 +11,7 @@ export function thinOut<T>(items: readonly T[], count: number): readonly T[] {
   if (items.length <= count) return items;
   return Array.from({ length: count }, (_, i) => items[Math.floor((i * items.length) / count)]!);
 }
+
+/** The share of the items that pass the test, or 0 when there are none. */
+export const shareOf = <T>(items: readonly T[], test: (item: T) => boolean): number =>
+  items.filter(test).length / Math.max(1, items.length);

@@ -2,14 +2,12 @@ import { clamp, type Point, type Quad, type Size } from '@/lib/geometry/shapes';
 
 import type { Bitmap } from './bitmap';
 import { findBlocks, type Block } from './blocks';
-import { heightOf, widthOf, type Box } from './box';
+import type { Box } from './box';
 import { findColumns } from './columns';
-import { findInk } from './ink';
-import { findLines, isSentence } from './lines';
-import { findMarks, isLettering, measureUnit } from './marks';
-import { quadInPhoto, straighten, tiltedBy, type Perspective } from './perspective';
+import { readPage } from './page';
+import { quadInPhoto } from './perspective';
 import { findRules } from './rules';
-import { findTilt, fitColumns, fitRows } from './tilt';
+import { isOneQuestion, looksLikeText, looksUpsideDown } from './verdict';
 
 /** The longest side of the bitmap to analyse. A whole page's print is about 9 pixels tall in it. */
 export const ANALYSIS_SIDE = 1100;
@@ -22,67 +20,32 @@ export interface Suggestions {
 }
 
 const NOTHING: Suggestions = { whole: false, frames: [] };
+const WHOLE: Suggestions = { whole: true, frames: [] };
 const EVERYWHERE: Box = { left: -Infinity, top: -Infinity, right: Infinity, bottom: Infinity };
-const PADDING = 0.6;
 
-function frameAround(block: Box, view: Perspective, unit: number, photo: Size): Quad {
-  const room = PADDING * unit;
-  const [a, b, c, d] = quadInPhoto(view, {
-    left: block.left - room,
-    top: block.top - room,
-    right: block.right + room,
-    bottom: block.bottom + room,
-  });
-  const inside = ({ x, y }: Point) => ({
-    x: clamp(x, 0, photo.width),
-    y: clamp(y, 0, photo.height),
-  });
+function keepInside([a, b, c, d]: Quad, { width, height }: Size): Quad {
+  const inside = ({ x, y }: Point) => ({ x: clamp(x, 0, width), y: clamp(y, 0, height) });
   return [inside(a), inside(b), inside(c), inside(d)];
-}
-
-function findSentences(marks: readonly Box[], unit: number) {
-  const lettering = marks.filter((mark) => isLettering(mark, unit));
-  return findLines(lettering, unit).filter((line) => isSentence(line, unit));
 }
 
 /** The steps of the analysis. It yields wherever the caller may pause. */
 function* analyse(bitmap: Bitmap): Generator<void, Suggestions> {
-  const runs = yield* findInk(bitmap);
-  yield;
-  const photoMarks = yield* findMarks(runs);
-  yield;
-  const unit = measureUnit(photoMarks);
-  if (unit === 0) return NOTHING;
-
-  const centre = { x: bitmap.width / 2, y: bitmap.height / 2 };
-  const lettering = photoMarks.filter((mark) => isLettering(mark, unit));
-  const tilted = tiltedBy(centre, findTilt(lettering, centre, unit));
-  yield;
-  const levelled = lettering.map((mark) => straighten(tilted, mark, unit));
-  const roughSentences = findSentences(levelled, unit);
-  if (roughSentences.length === 0) return NOTHING;
-  yield;
-  const rows = fitRows(roughSentences, tilted.rows.slope, unit);
-  const view = { centre, rows, columns: yield* fitColumns(runs, { centre, rows }, unit) };
+  const page = yield* readPage(bitmap);
+  if (!page || !looksLikeText(page) || looksUpsideDown(page)) return NOTHING;
+  const { view, unit, marks, sentences } = page;
   yield;
 
-  const marks = photoMarks.map((mark) => straighten(view, mark, unit));
-  yield;
-  const sentences = findSentences(marks, unit);
-  yield;
+  const columns = findColumns(EVERYWHERE, sentences, findRules(marks, view, unit), unit);
   const blocks: Block[] = [];
-  for (const column of findColumns(EVERYWHERE, sentences, findRules(marks, view, unit), unit)) {
+  for (const column of columns) {
     yield;
-    blocks.push(...findBlocks(column, marks, unit));
+    blocks.push(...(yield* findBlocks(column, page)));
   }
 
-  const [first] = blocks;
-  if (first && blocks.length === 1) {
-    if (widthOf(first) > 0.7 * bitmap.width && heightOf(first) > 0.45 * bitmap.height) {
-      return { whole: true, frames: [] };
-    }
-  }
-  return { whole: false, frames: blocks.map((block) => frameAround(block, view, unit, bitmap)) };
+  if (columns.length === 1 && isOneQuestion(blocks, page, bitmap)) return WHOLE;
+  if (!blocks.some((block) => block.start)) return NOTHING;
+  const frames = blocks.map((block) => keepInside(quadInPhoto(view, block), bitmap));
+  return { whole: false, frames };
 }
 
 /** Finds the questions on a photographed or scanned page. */

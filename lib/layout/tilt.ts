@@ -104,7 +104,7 @@ export function* fitColumns(
   const scoreAt = (binWidth: number, points: readonly Point[]) => (fan: Fan) => {
     // A few lines fit almost any fan, so a skewed one has to be clearly sharper than a square one.
     const skew = Math.hypot(fan.slope + rows.slope, fan.spread * halfWidth);
-    return sharpness(points, fan, binWidth) * (1 - skew);
+    return sharpness(points, fan, binWidth) * (1 - skew / binWidth);
   };
   const moved = (fan: Fan, step: number, slopes: number, spreads: number): Fan => ({
     slope: fan.slope + slopes * step,
@@ -121,10 +121,14 @@ export function* fitColumns(
   }
   let best = bestOf(finalists, roughScore);
   const points = thinOut(edges, 2200);
-  for (const step of [0.01, 0.007, 0.004, 0.003, 0.0015]) {
-    yield;
-    const fans = outward(1).flatMap((i) => outward(1).map((j) => moved(best, step, i, j)));
-    best = bestOf(fans, scoreAt(Math.max(2, 500 * step), points));
+  for (const step of [0.012, 0.006, 0.003, 0.0015]) {
+    const score = scoreAt(Math.max(2, 350 * step), points);
+    for (let moves = 0, from: Fan | undefined; best !== from && moves < 4; moves++) {
+      yield;
+      const around = outward(1).flatMap((i) => outward(1).map((j) => moved(best, step, i, j)));
+      from = best;
+      best = bestOf([best, ...around.slice(1)], score);
+    }
   }
   return best;
 }

@@ -1,0 +1,80 @@
+import { centreY, heightOf, widthOf, type Box } from './box';
+import { isInPen, wobbleOf, type Line } from './lines';
+import { isSpeck, type Mark } from './marks';
+import { opensWithNumber } from './numbering';
+import type { Page } from './page';
+import { median, sum } from './statistics';
+
+/** A row of text in a column, at the height of its left end. */
+export interface Row extends Box {
+  /** The blank above its first words, in units. */
+  gap: number;
+  isBoxed: boolean;
+  isNumbered: boolean;
+  /** As even as the page's print, and so not handwriting. */
+  isPrinted: boolean;
+}
+
+function joinLines(lines: readonly Line[], unit: number): Line[][] {
+  const rows: Line[][] = [];
+  for (const line of lines) {
+    const level = centreY(line.marks[0]!);
+    const row = rows.find((parts) => {
+      const last = parts[parts.length - 1]!;
+      if (Math.abs(last.level - level) >= 0.6 * unit) return false;
+      const isStray =
+        last.right - parts[0]!.left < 1.2 * unit && line.left - last.right > 2.8 * unit;
+      return !isStray;
+    });
+    if (row) row.push(line);
+    else rows.push([line]);
+  }
+  return rows;
+}
+
+/** The rows that a column's lines make, from top to bottom. */
+export function findRows(lines: readonly Line[], marks: readonly Mark[], page: Page): Row[] {
+  const { unit } = page;
+  const tall = marks.filter((mark) => heightOf(mark) > 4 * unit);
+  const byLeft = [...marks].sort((a, b) => a.left - b.left);
+
+  function describe(parts: readonly Line[]): Row {
+    const words = parts.flatMap((part) => part.marks);
+    const first = words[0]!;
+    const { left } = first;
+    const { right } = parts[parts.length - 1]!;
+    const reach = left + 6 * unit;
+    const level = median(words.filter((word) => word.left < reach).map(centreY));
+    const top = level - unit / 2;
+
+    const opening: Mark[] = [];
+    let above = -Infinity;
+    for (let i = 0; i < byLeft.length && byLeft[i]!.left < reach; i++) {
+      const mark = byLeft[i]!;
+      if (mark.bottom > level + unit) continue;
+      if (mark.top < level - unit) {
+        if (mark.bottom > above && mark.bottom < level && !isSpeck(mark, unit)) above = mark.bottom;
+      } else if (mark.left >= left && mark.left < left + 3 * unit) opening.push(mark);
+    }
+
+    const beside = tall.filter((mark) => mark.top < level - unit && mark.bottom > level);
+    const isNumbered = heightOf(first) > 0.55 * unit && opensWithNumber(opening, first);
+    return {
+      left,
+      top,
+      right,
+      bottom: top + unit,
+      gap: (top - above) / unit,
+      isBoxed: beside.some((mark) => mark.left < left) && beside.some((mark) => mark.right > right),
+      isNumbered,
+      // Fractions and powers make print uneven too, so a numbered row gets more slack.
+      isPrinted: wobbleOf(words) <= page.wobble + (isNumbered ? 0.6 : 0.35) * unit,
+    };
+  }
+
+  return joinLines(lines, unit)
+    .filter((parts) => sum(parts.map(widthOf)) >= 3 * unit)
+    .filter((parts) => !isInPen(parts.flatMap((part) => part.marks)))
+    .map(describe)
+    .sort((a, b) => a.top - b.top);
+}
