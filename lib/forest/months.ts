@@ -1,6 +1,6 @@
 import { monthOf, type Day, type Month } from '@/lib/calendar/day';
 
-import { stageOf, type Stage } from './stage';
+import { STAGE_STARTS, stageOf, type Stage } from './stage';
 
 export interface StudyDay {
   day: Day;
@@ -33,3 +33,18 @@ export function growForest(days: readonly StudyDay[]): ForestMonth[] {
 /** Bare ground for a month without a review. */
 export const treeOf = (forest: readonly ForestMonth[], month: Month): ForestMonth =>
   forest.find((tree) => tree.month === month) ?? forestMonth(month, 0);
+
+/** How far a tree has come from the start of a stage to the next one, from 0 to 1. */
+export function growthWithin(stage: Stage, reviews: number): number {
+  const [from, to] = [STAGE_STARTS[stage], STAGE_STARTS[stage + 1]];
+  return to === undefined ? 1 : Math.min(1, Math.max(0, (reviews - from) / (to - from)));
+}
+
+export const totalReviews = (trees: readonly ForestMonth[]): number =>
+  trees.reduce((sum, { reviews }) => sum + reviews, 0);
+
+/** What a picture shows: every tree, and this month's plot even while it is bare. */
+export const withCurrent = (forest: readonly ForestMonth[], month: Month): ForestMonth[] => [
+  ...forest.filter((tree) => tree.month !== month),
+  treeOf(forest, month),
+];

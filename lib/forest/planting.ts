@@ -28,7 +28,7 @@ const depthOf = (hill: number) => RECESSION ** hill;
 
 /** The height of a hill's crest, as a share of the picture's, `across` it from 0 to 1. */
 const crest = (hill: number, across: number) =>
-  0.28 + 0.58 * depthOf(hill) + Math.sin(across * 5 + hill * 2.4 + 2.2) * 0.024;
+  0.29 + 0.57 * depthOf(hill) + Math.sin(across * 5.5 + hill * 3.05 + 2.2) * (0.022 + hill * 0.009);
 
 function outline(hill: number, width: number, height: number): string {
   const points = Array.from({ length: 41 }, (_, step) => step / 40);

@@ -39,3 +39,5 @@ export function rankTags(tags: readonly TagTally[]) {
     unranked: sorted.filter(({ total }) => total < SESSIONS_TO_RANK),
   };
 }
+
+export const percent = (share: number): string => `${Math.round(share * 100)}%`;

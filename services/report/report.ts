@@ -45,7 +45,7 @@ const readDayTallies = (db: Db, day: Day) =>
     .groupBy(sessions.day);
 
 // A cross join makes SQLite start from the recent sessions, not from every tag of every question.
-const readTagTallies = (db: Db, day: Day) =>
+export const readTagTallies = (db: Db, day: Day) =>
   db
     .select({
       key: questionTags.tagKey,

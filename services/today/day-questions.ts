@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { daysBetween, type Day } from '@/lib/calendar/day';
-import { forecastQueue } from '@/lib/schedule/daily-cap';
+import { forecastQueue, type QueueOutlook } from '@/lib/schedule/daily-cap';
 import type { Result } from '@/lib/schedule/session';
 import { today, type AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
@@ -17,9 +17,9 @@ export interface DayEntry {
   result: Result | null;
 }
 
-async function readComing(db: Db, from: Day, day: Day): Promise<string[]> {
-  if (day < from) return [];
-  const queue = forecastQueue(await readQueueOutlook(db, from), daysBetween(from, day) + 1).at(-1);
+/** The queue of a day, if every earlier one is cleared. */
+export async function readComing(db: Db, outlook: QueueOutlook, day: Day): Promise<string[]> {
+  const queue = forecastQueue(outlook, daysBetween(outlook.today, day) + 1).at(-1);
   if (!queue?.count) return [];
   return readQuestionIds(db, { filter: {}, sort: 'due', offset: queue.offset, limit: queue.count });
 }
@@ -27,7 +27,7 @@ async function readComing(db: Db, from: Day, day: Day): Promise<string[]> {
 /** The questions that a day's queue will hold, then the reviews made on that day. */
 export const questionsOnDay = (app: AppContext, day: Day): Promise<DayEntry[]> =>
   app.notebook.read(async (db) => {
-    const coming = await readComing(db, today(app), day);
+    const coming = await readComing(db, await readQueueOutlook(db, today(app)), day);
     const done = await db
       .select({ key: sessions.id, id: sessions.questionId, result: sessions.result })
       .from(sessions)

@@ -10,6 +10,8 @@ import { countQuestions } from '@/services/questions/find-questions';
 import { dueQueue, readQueueOutlook } from '@/services/sessions/due-queue';
 import { readSettings } from '@/services/settings/settings';
 
+import { readComing } from './day-questions';
+
 export interface Exam {
   name: string;
   day: Day;
@@ -26,6 +28,8 @@ export interface Overview {
   waiting: number;
   /** The first day after today with a queue. Null when every question is archived. */
   nextDue: Day | null;
+  /** The queue of that day, once today's is empty. */
+  upcoming: Card[];
   chronicCount: number;
   studied: StudyDay[];
   outlook: QueueOutlook;
@@ -42,6 +46,8 @@ export const getOverview = (app: AppContext): Promise<Overview> =>
     const due = dueCounts.reduce((sum, entry) => sum + (entry.day <= day ? entry.count : 0), 0);
     const waiting = due - ids.length;
     const nextArrival = dueCounts.find((entry) => entry.day > day)?.day ?? null;
+    const nextDue = waiting > 0 ? shiftDay(day, 1) : nextArrival;
+    const upcoming = nextDue && ids.length === 0 ? await readComing(db, outlook, nextDue) : [];
     const { examName, examDay } = await readSettings(db);
 
     return {
@@ -49,7 +55,8 @@ export const getOverview = (app: AppContext): Promise<Overview> =>
       isEmpty: dueCounts.length === 0 && (await countQuestions(db, { archived: true })) === 0,
       queue: await readCards(db, ids),
       waiting,
-      nextDue: waiting > 0 ? shiftDay(day, 1) : nextArrival,
+      nextDue,
+      upcoming: await readCards(db, upcoming),
       chronicCount: await countQuestions(db, { chronic: true }),
       studied: await readStudyDays(db),
       outlook,
