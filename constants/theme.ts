@@ -87,8 +87,9 @@ export const landscape = {
   moon: '#FBF1D5',
   firefly: '#F5E58C',
   mountains: ['#566579', '#3C5366'],
+  farWoods: '#263F4C',
   /** From the farthest to the nearest. */
-  hills: ['#2F5257', '#2A4F4B', '#254A3F', '#204233', '#1B3829'],
+  hills: ['#30595A', '#295046', '#224535', '#1A3728'],
   undergrowth: '#12271D',
   shadow: 'rgba(0, 0, 0, 0.24)',
   soil: '#6B4A35',
