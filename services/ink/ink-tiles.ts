@@ -62,7 +62,7 @@ export class InkTiles {
     return changed.length > 0;
   }
 
-  /** What the window shows, in screen points, or null for no ink. The caller disposes of it. */
+  /** What the window shows, in screen points, or null for no ink. The caller frees it. */
   picture(window: PageWindow, isMoving: boolean): SkPicture | null {
     const wanted = scaleOf(window.frame, window.viewport.zoom) * this.pixelRatio;
     const stretch = Math.max(wanted / this.density, this.density / wanted);

@@ -1,0 +1,28 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+
+import type { Ink } from '@/lib/ink/ink';
+import type { PageWindow } from '@/lib/ink/viewport';
+import { blankPicture, PagePicture } from '@/services/ink/page-picture';
+
+interface Props {
+  ink: Ink;
+  window: PageWindow;
+  isMoving: boolean;
+  /** Sets the canvas up before there is ink, so that the first stroke does not wait for it. */
+  isWritable: boolean;
+}
+
+export function SettledInk({ ink, window, isMoving, isWritable }: Props) {
+  const [source] = useState(() => new PagePicture());
+  const picture = useSyncExternalStore(source.changed.listen, () => source.current);
+  const { page } = window;
+
+  useLayoutEffect(() => source.follow(ink, page, PixelRatio.get()), [source, ink, page]);
+  useLayoutEffect(() => source.show(window, isMoving), [source, ink, window, isMoving]);
+  useEffect(() => source.freeOlderThan(picture), [source, picture]);
+
+  if (!picture && !isWritable) return null;
+  return <SkiaPictureView picture={picture ?? blankPicture()} style={StyleSheet.absoluteFill} />;
+}

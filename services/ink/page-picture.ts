@@ -1,0 +1,54 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+
+import type { Ink } from '@/lib/ink/ink';
+import type { Page } from '@/lib/ink/sheet';
+import { createSignal } from '@/lib/ink/signal';
+import type { PageWindow } from '@/lib/ink/viewport';
+
+import { InkTiles } from './ink-tiles';
+import { recordPicture } from './paint-strokes';
+
+let blank: SkPicture | undefined;
+
+/** Always the same object, so that a view that stays blank is not drawn again. */
+export const blankPicture = (): SkPicture => (blank ??= recordPicture());
+
+/** Keeps a picture of the finished ink in one window up to date. */
+export class PagePicture {
+  readonly changed = createSignal();
+  /** Null until the window has shown some ink. */
+  current: SkPicture | null = null;
+
+  private tiles: InkTiles | undefined;
+  private shown: { window: PageWindow; isMoving: boolean } | undefined;
+  private readonly made: SkPicture[] = [];
+
+  /** Returns the way to stop. */
+  follow(ink: Ink, page: Page, pixelRatio: number): () => void {
+    const tiles = new InkTiles(ink, page, pixelRatio);
+    this.tiles = tiles;
+    const stop = ink.edited.listen((edit) => tiles.apply(edit) && this.redraw());
+    return () => {
+      stop();
+      tiles.release();
+    };
+  }
+
+  show(window: PageWindow, isMoving: boolean): void {
+    this.shown = { window, isMoving };
+    this.redraw();
+  }
+
+  /** Old pictures hold old tiles, which the garbage collector cannot weigh. */
+  freeOlderThan(onScreen: SkPicture | null): void {
+    const count = onScreen ? Math.max(0, this.made.indexOf(onScreen)) : 0;
+    for (const picture of this.made.splice(0, count)) picture.dispose();
+  }
+
+  private redraw(): void {
+    const picture = this.shown && this.tiles?.picture(this.shown.window, this.shown.isMoving);
+    if (picture) this.made.push(picture);
+    this.current = picture ?? (this.current && blankPicture());
+    this.changed.send();
+  }
+}
