@@ -1,0 +1,1 @@
+export { ChronicScreen as default } from '@/components/report/ChronicScreen';

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { colors } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useStartReview } from '@/hooks/useStartReview';
+import type { FinalPass } from '@/lib/exam/final-pass';
+import { DAILY_CAP } from '@/lib/schedule/daily-cap';
+import { useLazyFinalPassQueueQuery } from '@/store/progress-api';
+
+function stateOf({ today, doneToday, remaining }: FinalPass) {
+  if (today > 0) return 'offer';
+  if (remaining === 0) return 'covered';
+  return doneToday > 0 ? 'done' : 'full';
+}
+
+export function FinalPassStatus({ pass }: { pass: FinalPass }) {
+  const { t } = useTranslation();
+  const { today, remaining, shortfall } = pass;
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary">
+        {t(`exam.finalPass.${stateOf(pass)}`, { count: today })}
+        {remaining > today && ` · ${t('exam.finalPass.later', { number: remaining - today })}`}
+      </AppText>
+      {shortfall > 0 && (
+        <AppText variant="caption" color="unsure">
+          {t('exam.finalPass.shortfall', { number: shortfall, cap: DAILY_CAP })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function FinalPassButton() {
+  const { t } = useTranslation();
+  const startReview = useStartReview();
+  const [loadQueue] = useLazyFinalPassQueueQuery();
+  const [start] = useAction(async () =>
+    startReview({ kind: 'picked', ids: await loadQueue(undefined).unwrap() }),
+  );
+  return (
+    <Button icon="flag" label={t('exam.finalPass.start')} onPress={start} style={styles.button} />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, backgroundColor: colors.tintSoft } });

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { LinkTile } from '@/components/ui/LinkTile';
+
+export function ChronicLink({ count }: { count: number }) {
+  const { t } = useTranslation();
+  return (
+    <LinkTile
+      icon="chronic"
+      iconColor={count > 0 ? 'wrong' : undefined}
+      title={t('today.chronic')}
+      hint={t('today.chronicHint')}
+      value={t('report.number', { number: count })}
+      onPress={() => router.navigate('/chronic')}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Readiness } from '@/components/exam/Readiness';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { space } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import type { Report } from '@/services/report/report';
+
+import { Causes } from './Causes';
+import { ChronicLink } from './ChronicLink';
+import { OtherTags, Weaknesses } from './Tags';
+import { WeeklyTrend } from './WeeklyTrend';
+
+const TWO_COLUMNS_FROM = 760;
+
+export const ReportView = memo(function ReportView({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowSize();
+  if (report.readiness.length === 0 && report.overall.total === 0) {
+    return (
+      <EmptyState
+        icon="chart"
+        title={t('report.empty.title')}
+        message={t('report.empty.message')}
+      />
+    );
+  }
+
+  const weaknesses = <Weaknesses tags={report.weaknesses} />;
+  const otherTags = <OtherTags ranked={report.others} unranked={report.unranked} />;
+  const patterns = (
+    <>
+      <ChronicLink count={report.chronicCount} />
+      <WeeklyTrend trend={report.trend} overall={report.overall} />
+      <Causes causes={report.causes} />
+    </>
+  );
+  const readiness = <Readiness scopes={report.readiness} />;
+
+  if (width < TWO_COLUMNS_FROM * fontScale) {
+    return (
+      <>
+        {weaknesses}
+        {patterns}
+        {readiness}
+        {otherTags}
+      </>
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <View style={styles.column}>
+        {weaknesses}
+        {otherTags}
+      </View>
+      <View style={styles.column}>
+        {patterns}
+        {readiness}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.lg },
+  column: { flex: 1, gap: space.lg },
+});

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RestoreButton } from '@/components/backup/RestoreButton';
+import { ForestPicture } from '@/components/forest/ForestPicture';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { space } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { forestMonth } from '@/lib/forest/months';
+import { STAGE_STARTS } from '@/lib/forest/stage';
+
+const [, , SPROUT, SAPLING, TREE] = STAGE_STARTS;
+
+/** An illustration, in which the months only choose the species. */
+const GROVE = [
+  forestMonth('2000-11', TREE),
+  forestMonth('2000-04', TREE),
+  forestMonth('2000-07', SAPLING),
+  forestMonth('2000-10', SAPLING),
+  forestMonth('2000-06', SPROUT),
+];
+
+/** Today, before the first question. */
+export function Welcome() {
+  const { t } = useTranslation();
+  const { isPhone } = useWindowSize();
+  return (
+    <View style={styles.welcome}>
+      <ForestPicture trees={GROVE} style={[styles.picture, { height: isPhone ? 200 : 320 }]} />
+      <AppText variant={isPhone ? 'heading' : 'title'} role="heading" centered>
+        {t('today.empty.title')}
+      </AppText>
+      <AppText
+        variant={isPhone ? 'small' : 'body'}
+        color="textSecondary"
+        centered
+        style={styles.message}
+      >
+        {t('today.empty.message')}
+      </AppText>
+      <View style={styles.actions}>
+        <Button
+          variant="primary"
+          icon="camera"
+          label={t('today.empty.capture')}
+          onPress={() => router.navigate('/capture')}
+        />
+        <RestoreButton />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 760,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  picture: { alignSelf: 'stretch', marginBottom: space.xl },
+  message: { maxWidth: 520 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.md,
+    marginVertical: space.lg,
+  },
+});
