@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { createTestApp } from '@/dev/testing/test-app';
 import { photoFiles } from '@/lib/photos/photo';
 import { backUp } from '@/services/backup/back-up';
+import { exportRecords } from '@/services/backup/export-records';
 import { restore, type RestoreSteps } from '@/services/backup/restore';
 import type { AppContext } from '@/services/context';
 import { photos } from '@/services/database/schema/questions';
@@ -20,11 +21,20 @@ export async function whileClosed(app: AppContext, work: () => Promise<void>) {
   }
 }
 
+function lastDelivered({ documents }: TestApp): Blob {
+  const file = documents.delivered.at(-1);
+  if (!file) throw new Error('No file was delivered');
+  return file.blob;
+}
+
 export async function backupOf(app: TestApp): Promise<Uint8Array<ArrayBuffer>> {
   await backUp(app);
-  const [file] = app.documents.delivered.slice(-1);
-  if (!file) throw new Error('No backup was delivered');
-  return new Uint8Array(await file.blob.arrayBuffer());
+  return new Uint8Array(await lastDelivered(app).arrayBuffer());
+}
+
+export async function exportOf(app: TestApp): Promise<Record<string, unknown>> {
+  await exportRecords(app);
+  return JSON.parse(await lastDelivered(app).text());
 }
 
 export function restoreInto(
@@ -44,7 +54,8 @@ export function restoreInto(
 export async function restoredFrom(file: Uint8Array<ArrayBuffer>): Promise<TestApp> {
   const app = await createTestApp();
   await restoreInto(app, file);
-  return app;
+  // Test ids count from 1, and the backup has used those.
+  return { ...app, newId: () => `restored-${app.newId()}` };
 }
 
 /** Every row that SQLite holds, whatever the schema in the code says, and every named image. */

@@ -32,14 +32,18 @@ export function connectTo(database: Sqlite.Database): Connection {
 
 export function createMemoryDatabases(): MemoryDatabases {
   const stored = new Map<string, Sqlite.Database>();
+  const inUse = new Set<string>();
   return {
     stored,
     async open(name) {
       const database = stored.get(name) ?? new Sqlite(':memory:');
       stored.set(name, database);
-      return connectTo(database);
+      inUse.add(name);
+      const connection = connectTo(database);
+      return { ...connection, close: () => connection.close().finally(() => inUse.delete(name)) };
     },
     async remove(name) {
+      if (inUse.has(name)) throw new Error('An open database cannot be deleted');
       stored.get(name)?.close();
       stored.delete(name);
     },

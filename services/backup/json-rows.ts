@@ -69,15 +69,20 @@ async function* partsOf(db: Db, { table, joined, fields }: RowSource) {
 
 /** Returns a reader of the sources' parts that reports its progress through all of them. */
 export async function readingRows(db: Db, sources: readonly RowSource[], advance: Advance) {
-  let total = 0;
+  const counts = new Map<RowSource, number>();
+  for (const source of sources) counts.set(source, await db.$count(source.table));
+  const total = [...counts.values()].reduce((sum, count) => sum + count);
   let read = 0;
-  for (const { table } of sources) total += await db.$count(table);
 
   return async function* (source: RowSource): AsyncGenerator<string> {
+    const readBefore = read;
     for await (const { json, rows } of partsOf(db, source)) {
       read += rows;
       await advance(read / total);
       yield json;
     }
+    // No checksum would ever notice rows that were not written in the first place.
+    if (read - readBefore !== counts.get(source))
+      throw new Error(`Rows of ${source.name} were missed`);
   };
 }

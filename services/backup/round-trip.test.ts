@@ -52,7 +52,12 @@ const life = fc.record({
 });
 
 function valuesOf(column) {
-  const byType = { string: text, number, boolean: fc.boolean(), json: fc.array(fc.jsonValue()) };
+  const byType = {
+    string: text,
+    number: column.primary ? fc.integer() : number,
+    boolean: fc.boolean(),
+    json: fc.array(fc.jsonValue()),
+  };
   return column.enumValues ? fc.constantFrom(...column.enumValues) : byType[column.dataType];
 }
 

@@ -64,6 +64,7 @@ describe('the sweep', () => {
 
 describe('a database that will not open', () => {
   test('is not recreated when its file is gone and its photos are not', async () => {
+    await app.notebook.close();
     await app.databases.remove('notebook-1.db');
     await expect(openNotebook(app)).rejects.toThrow('backup.errors.databaseLost');
     await expect(openNotebook(app)).rejects.toThrow('backup.errors.databaseLost');
