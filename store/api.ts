@@ -4,9 +4,13 @@ import type { Problem } from '@/lib/errors/app-error';
 import { describeError } from '@/lib/errors/describe-error';
 import type { AppContext } from '@/services/context';
 
+interface Failure {
+  problem: Problem;
+}
+
 /** Each topic injects its own endpoints. */
 export const api = createApi({
-  baseQuery: fakeBaseQuery<{ problem: Problem }>(),
+  baseQuery: fakeBaseQuery<Failure>(),
   // `Questions` covers all that follows from them: tags, sessions, the schedule and the forest.
   tagTypes: ['Questions', 'Papers', 'AiResults', 'Settings'],
   endpoints: () => ({}),
@@ -15,7 +19,10 @@ export const api = createApi({
 /** Turns a service function into an endpoint's `queryFn`. */
 export const run =
   <Data, Arg = void>(service: (app: AppContext, arg: Arg, signal: AbortSignal) => Promise<Data>) =>
-  async (arg: Arg, { extra, signal }: BaseQueryApi) => {
+  async (
+    arg: Arg,
+    { extra, signal }: BaseQueryApi,
+  ): Promise<{ data: Data } | { error: Failure }> => {
     try {
       // RTK Query takes `undefined` for "no result".
       return { data: ((await service(extra as AppContext, arg, signal)) ?? null) as Data };

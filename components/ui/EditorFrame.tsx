@@ -11,19 +11,25 @@ import { Button } from './Button';
 interface Props {
   title: string;
   onCancel(): void;
+  cancelLabel?: string;
   /** The forward action, at the right. */
   action?: ReactNode;
   children: ReactNode;
 }
 
 /** A full-screen editor on black. */
-export function EditorFrame({ title, onCancel, action, children }: Props) {
+export function EditorFrame({ title, onCancel, cancelLabel, action, children }: Props) {
   const { t } = useTranslation();
   return (
     <SafeAreaView style={styles.editor}>
       <View style={styles.bar}>
         <View style={styles.side}>
-          <Button variant="plain" pill label={t('common.cancel')} onPress={onCancel} />
+          <Button
+            variant="plain"
+            pill
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+          />
         </View>
         <AppText variant="strong" role="heading" numberOfLines={1} style={styles.title}>
           {title}

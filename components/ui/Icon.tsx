@@ -45,6 +45,7 @@ const SYMBOLS = {
   info: ['info.circle', 'info'],
   key: ['key', 'key'],
   keyboard: ['keyboard', 'keyboard'],
+  merge: ['arrow.triangle.merge', 'merge'],
   note: ['note.text', 'sticky_note_2'],
   paper: ['doc.text', 'description'],
   paste: ['doc.on.clipboard', 'content_paste'],

@@ -13,10 +13,18 @@ import { Icon } from './Icon';
 interface Props extends ViewProps {
   /** Leave it out where the text around it says what it is. */
   label?: string;
+  /** Decodes every pixel and not just those that fit the box, for a picture that is zoomed. */
+  fullSize?: boolean;
 }
 
 /** A picture in the file store, whole and centred in its box, or a note that it is missing. */
-export function FileImage({ path, label = '', style, ...rest }: Props & { path: string }) {
+export function FileImage({
+  path,
+  label = '',
+  fullSize,
+  style,
+  ...rest
+}: Props & { path: string }) {
   const uri = useFileUri(path);
   const [failedPath, setFailedPath] = useState<string>();
   const isMissing = uri === null || failedPath === path;
@@ -30,6 +38,7 @@ export function FileImage({ path, label = '', style, ...rest }: Props & { path: 
           accessibilityLabel={label}
           recyclingKey={path}
           contentFit="contain"
+          allowDownscaling={!fullSize}
           // A disk cache would keep a copy of a deleted question's photo.
           cachePolicy="memory"
           draggable={false}

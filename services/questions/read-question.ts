@@ -2,7 +2,6 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { AppError } from '@/lib/errors/app-error';
 import type { Photo } from '@/lib/photos/photo';
-import type { PhotoRole } from '@/lib/questions/kinds';
 import type { AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
 import { photos, questions, questionTexts } from '@/services/database/schema/questions';

@@ -1,0 +1,101 @@
+import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
+
+import { findCards } from './find-questions';
+import { setArchived, updateQuestion } from './update-question';
+
+let app;
+beforeEach(async () => {
+  app = await createTestApp();
+});
+
+const find = (filter, sort = 'newest', slice = { offset: 0, limit: 50 }) =>
+  findCards(app, { filter, sort, ...slice });
+const titles = async (...query) => (await find(...query)).cards.map(({ title }) => title);
+
+describe('search', () => {
+  test.each([
+    ['integral', { title: 'INTEGRAL Q3' }],
+    ['calc', { scope: 'Calculus' }],
+    ['bayes', { tags: ['Bayes'] }],
+    ['dice two', { text: 'Two fair dice' }],
+    ['limit mock', { title: 'Mock 3', tags: ['limits'] }],
+    ['hopital', { text: 'L’Hôpital' }],
+    ["l'hôpital", { text: 'L’Hopital' }],
+    ['ΔΈΛΤΑ', { text: 'δελτα' }],
+    ['ｑ７', { title: 'Q7' }],
+    ['q7', { title: 'Ｑ７' }],
+    ['적분', { text: '부정적분을 구하시오' }],
+    ['적분'.normalize('NFD'), { title: '적분' }],
+    ['적분', { title: '적분'.normalize('NFD') }],
+    ['조건부 확률', { title: '조건부확률' }],
+    ['조건부확률', { title: '조건부 확률' }],
+    ['ㅈㅂ', { title: '부정적분' }],
+    ['ㅎㄹ', { tags: ['확률'] }],
+    ['50%', { text: 'a 50% rise' }],
+    ['a_n', { text: '$a_n$' }],
+    ['\\frac', { text: '$\\frac12$' }],
+    [`"it's"`, { text: `say "it's"` }],
+  ])('%s finds %j', async (search, fields) => {
+    await addQuestion(app, { title: 'Other', text: '500 ann frac its' });
+    await addQuestion(app, { title: 'Wanted', ...fields });
+    const found = await titles({ search });
+    expect(found).toHaveLength(1);
+    expect(found).not.toContain('Other');
+  });
+
+  test.each(['%', '_', '\\', "'", 'question missing', 'questionmaths'])(
+    '%s finds nothing',
+    async (search) => {
+      await addQuestion(app, { title: 'Question', scope: 'Maths' });
+      expect(await titles({ search })).toEqual([]);
+    },
+  );
+
+  test('follows an edit', async () => {
+    const id = await addQuestion(app, { text: 'parabola' });
+    await updateQuestion(app, { id, changes: { text: 'ellipse' } });
+    expect(await titles({ search: 'parabola' })).toEqual([]);
+    expect(await titles({ search: 'ellipse' })).toEqual(['Question']);
+  });
+});
+
+describe('filters and sorting', () => {
+  beforeEach(async () => {
+    const a = await addQuestion(app, { title: 'a', scope: 'Maths', level: 5, tags: ['Limits'] });
+    const b = await addQuestion(app, { title: 'b', scope: 'Maths', category: 'memorise' });
+    await addQuestion(app, { title: 'c', scope: 'Law', level: 5, tags: ['limits'] });
+    await setArchived(app, { ids: [await addQuestion(app, { title: 'd' })], archived: true });
+    app.clock.advanceDays(1);
+    for (let n = 0; n < 3; n++) await mark(app, b, 'wrong');
+    await mark(app, a, 'correct');
+  });
+
+  test.each([
+    [{}, 'cba'],
+    [{ scope: 'Maths' }, 'ba'],
+    [{ tag: '#LIMITS' }, 'ca'],
+    [{ category: 'memorise' }, 'b'],
+    [{ chronic: true }, 'b'],
+    [{ archived: true }, 'd'],
+    [{ scope: 'Maths', level: 5, search: 'lim' }, 'a'],
+  ])('%j keeps %s', async (filter, kept) => {
+    expect(await titles(filter)).toEqual([...kept]);
+  });
+
+  test('sorts by due date and by misses', async () => {
+    expect(await titles({}, 'due')).toEqual([...'cba']);
+    expect(await titles({}, 'missed')).toEqual([...'bca']);
+  });
+
+  test.each([{}, { search: 'l' }, { level: 5 }])(
+    'a page of %j knows the size of the whole',
+    async (filter) => {
+      const whole = await find(filter);
+      expect(await find(filter, 'newest', { offset: 1, limit: 1 })).toEqual({
+        total: whole.cards.length,
+        offset: 1,
+        cards: [whole.cards[1]],
+      });
+    },
+  );
+});
