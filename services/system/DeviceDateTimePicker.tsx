@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 
 import { colors, radius, size, space, typography } from '@/constants/theme';
+import { formatDate } from '@/i18n/dates';
 import { dayOf, startOf } from '@/lib/calendar/day';
 import { instantOn, timeOfDayAt } from '@/lib/reminders/time-of-day';
 
@@ -13,25 +14,15 @@ import type { DateTimePickerProps } from './date-time-picker';
 const PLAIN_DAY = '2025-01-15';
 
 const MODES = {
-  date: {
-    toDate: startOf,
-    toValue: dayOf,
-    format: { year: 'numeric', month: 'short', day: 'numeric' },
-  },
-  time: {
-    toDate: (time: string) => new Date(instantOn(PLAIN_DAY, time)),
-    toValue: timeOfDayAt,
-    format: { hour: 'numeric', minute: '2-digit' },
-  },
-} as const;
+  date: { toDate: startOf, toValue: dayOf },
+  time: { toDate: (time: string) => new Date(instantOn(PLAIN_DAY, time)), toValue: timeOfDayAt },
+};
 
 export function DeviceDateTimePicker({ label, mode, value, min, onChange }: DateTimePickerProps) {
   const { t, i18n } = useTranslation();
   const [openAt, setOpenAt] = useState<Date | null>(null);
-  const { toDate, toValue, format } = MODES[mode];
-  const shown = value
-    ? new Intl.DateTimeFormat(i18n.language, format).format(toDate(value))
-    : t('reminders.choose');
+  const { toDate, toValue } = MODES[mode];
+  const shown = value ? formatDate(toDate(value), mode, i18n.language) : t('reminders.choose');
 
   return (
     <>
