@@ -1,4 +1,4 @@
-/* Redraws everything in assets/ from the mark below: `npx tsx scripts/draw-icons.ts`. */
+/* Redraws every icon from the mark below: `npx tsx scripts/draw-icons.ts`. */
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -38,20 +38,20 @@ function mark({ scale, monochrome, ground }: Art): string {
 }
 
 const ART: Record<string, Art> = {
-  icon: { pixels: 1024, scale: 1, ground: 0 },
+  'assets/icon.png': { pixels: 1024, scale: 1, ground: 0 },
   // Launchers may mask all but the middle 61% of an adaptive icon.
-  'adaptive-icon': { pixels: 1024, scale: 0.64 },
-  'adaptive-icon-monochrome': { pixels: 1024, scale: 0.64, monochrome: true },
-  'notification-icon': { pixels: 96, scale: 1.36, monochrome: true },
-  splash: { pixels: 1024, scale: 1 },
-  favicon: { pixels: 96, scale: 1.2, ground: 224 },
+  'assets/adaptive-icon.png': { pixels: 1024, scale: 0.64 },
+  'assets/adaptive-icon-monochrome.png': { pixels: 1024, scale: 0.64, monochrome: true },
+  'assets/notification-icon.png': { pixels: 96, scale: 1.36, monochrome: true },
+  'assets/splash.png': { pixels: 1024, scale: 1 },
+  'dev/public/favicon.png': { pixels: 96, scale: 1.2, ground: 224 },
 };
 
-async function draw(name: string, art: Art): Promise<void> {
+async function draw(file: string, art: Art): Promise<void> {
   const image = sharp(Buffer.from(mark(art))).resize(art.pixels);
   // The App Store refuses an icon with an alpha channel.
   if (art.ground === 0) image.removeAlpha();
-  await image.png({ compressionLevel: 9 }).toFile(path.join(__dirname, '../assets', `${name}.png`));
+  await image.png({ compressionLevel: 9 }).toFile(path.join(__dirname, '..', file));
 }
 
-for (const [name, art] of Object.entries(ART)) void draw(name, art);
+for (const [file, art] of Object.entries(ART)) void draw(file, art);
