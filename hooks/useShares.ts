@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { clearSharedPhotos } from '@/services/sharing/shared-photos';
+import { openedFromOutside } from '@/store/launch-slice';
 import { receiveShare } from '@/store/shares-slice';
 
 import { useAppDispatch } from './useAppStore';
@@ -19,6 +20,7 @@ export function useIncomingShares(onShare: (id: string) => void): void {
   useEffect(() => {
     const cleared = clearSharedPhotos(services).catch(leaveForLater);
     return services.shares.subscribe(async (files) => {
+      dispatch(openedFromOutside());
       await cleared;
       handleShare(await dispatch(receiveShare(files)));
     });

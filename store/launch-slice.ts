@@ -1,0 +1,14 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { rootReducer } from './store';
+
+/** A reminder or a share decides the first screen, so unfinished work must not reopen over it. */
+const launchSlice = createSlice({
+  name: 'launch',
+  initialState: { fromOutside: false },
+  reducers: { openedFromOutside: () => ({ fromOutside: true }) },
+  selectors: { selectOpenedFromOutside: ({ fromOutside }) => fromOutside },
+}).injectInto(rootReducer);
+
+export const { openedFromOutside } = launchSlice.actions;
+export const { selectOpenedFromOutside } = launchSlice.selectors;
