@@ -11,10 +11,10 @@ interface Props {
   window: PageWindow;
   isMoving: boolean;
   /** Sets the canvas up before there is ink, so that the first stroke does not wait for it. */
-  isWritable: boolean;
+  isLive: boolean;
 }
 
-export function SettledInk({ ink, window, isMoving, isWritable }: Props) {
+export function SettledInk({ ink, window, isMoving, isLive }: Props) {
   const [source] = useState(() => new PagePicture());
   const picture = useSyncExternalStore(source.changed.listen, () => source.current);
   const { page } = window;
@@ -23,6 +23,6 @@ export function SettledInk({ ink, window, isMoving, isWritable }: Props) {
   useLayoutEffect(() => source.show(window, isMoving), [source, ink, window, isMoving]);
   useEffect(() => source.freeOlderThan(picture), [source, picture]);
 
-  if (!picture && !isWritable) return null;
+  if (!picture && !isLive) return null;
   return <SkiaPictureView picture={picture ?? blankPicture()} style={StyleSheet.absoluteFill} />;
 }

@@ -18,6 +18,8 @@ export interface PageControl {
   window: PageWindow;
   /** In sheet units. */
   pageHeight(): number;
+  /** Something lies below the window, or the writing has reached its last lines. */
+  hasMoreBelow(): boolean;
   steer(steer: Steer): void;
   /** By screen points. */
   scrollBy(x: number, y: number): void;
@@ -35,7 +37,7 @@ interface Options {
 }
 
 /** Where a window looks. It follows its frame until it is steered, and starts afresh with new ink. */
-export function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Options): PageControl {
+function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Options): PageControl {
   const [chosen, setChosen] = useState<{ ink: Ink; viewport: Viewport }>();
   const inkTop = useMemo(() => inkSpan(strokesOn(page, ink.strokes)).top, [page, ink]);
 
@@ -46,10 +48,9 @@ export function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Opti
     return { page, frame, viewport: { x: 0, y: startsInView ? 0 : inkTop - RULE_SPACING, zoom: 1 } };
   }, [chosen, ink, page, frame, printHeight, inkTop]);
 
-  function pageHeight(): number {
-    const room = grows ? frame.height / scaleOf(frame) : PAGE_MARGIN;
-    return Math.max(printHeight, inkSpan(strokesOn(page, ink.strokes)).bottom + room);
-  }
+  const endWith = (room: number) =>
+    Math.max(printHeight, inkSpan(strokesOn(page, ink.strokes)).bottom + room);
+  const pageHeight = () => endWith(grows ? frame.height / scaleOf(frame) : PAGE_MARGIN);
 
   function steer(move: Steer): void {
     const height = pageHeight();
@@ -64,8 +65,23 @@ export function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Opti
   return {
     window,
     pageHeight,
+    hasMoreBelow: () => endWith(grows ? 3 * RULE_SPACING : 0) > visibleBounds(window).bottom + 1,
     steer,
     scrollBy: (x, y) => steer({ from: { x, y }, to: { x: 0, y: 0 }, spread: 1 }),
     zoomBy: (spread) => steer({ from: frame, to: frame, spread }),
+  };
+}
+
+interface SheetOptions {
+  ink: Ink;
+  frames: Record<Page, Rect>;
+  questionHeight: number;
+  paperGrows: boolean;
+}
+
+export function usePageWindows({ ink, frames, questionHeight, paperGrows }: SheetOptions) {
+  return {
+    question: usePageWindow({ page: 'question', ink, frame: frames.question, printHeight: questionHeight }),
+    paper: usePageWindow({ page: 'paper', ink, frame: frames.paper, grows: paperGrows }),
   };
 }

@@ -60,10 +60,11 @@ export class Ink {
     return this.undone.length > 0;
   }
 
-  add(stroke: Stroke): void {
-    this.isFull ||= this.bytes + strokeBytes(stroke) > MAX_INK_BYTES;
+  add(strokes: Stroke | readonly Stroke[]): void {
+    const added = [strokes].flat().map((stroke) => ({ position: this.nextPosition++, stroke }));
+    this.isFull ||= this.bytes + bytesOf(added) > MAX_INK_BYTES;
     if (this.isFull) this.edited.send({ added: [], removed: [] });
-    else this.perform({ added: [{ position: this.nextPosition++, stroke }], removed: [] });
+    else this.perform({ added, removed: [] });
   }
 
   /** Returns whether it removed any. With `continuing`, one undo also reverses the erase before. */

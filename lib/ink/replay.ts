@@ -20,12 +20,13 @@ export function startReplay(ink: Ink) {
     /** Writes on to this moment of the replay, and returns whether any is left. */
     playTo(elapsedMs: number): boolean {
       const reach = elapsedMs * pace;
+      const from = index;
       let stroke = strokes[index];
       while (stroke && written + lengthOf(stroke) <= reach) {
-        ink.add(stroke);
         written += lengthOf(stroke);
         stroke = strokes[++index];
       }
+      if (index > from) ink.add(strokes.slice(from, index));
       const points = stroke?.points.slice(0, 1 + reach - written);
       ink.live.send(stroke && points ? { ...stroke, points } : null);
       return stroke !== undefined;

@@ -11,6 +11,8 @@ export class Attempt {
   readonly ink: Ink;
   /** Chosen in advance, so that saving the result twice makes one session. */
   readonly sessionId: string;
+  /** Its session holds the ink now, so a draft must not come back. */
+  isMarked = false;
 
   private watch: Stopwatch;
   private firstShownAt: number | undefined;
@@ -37,17 +39,21 @@ export class Attempt {
     return Math.round(elapsedOn(this.watch, this.app.clock.now()));
   }
 
-  startClock(): void {
+  /** Starts the clock. */
+  takeUp(): void {
     this.firstShownAt ??= this.app.clock.now();
     this.watch = running(this.watch, this.app.clock.now());
   }
 
-  stopClock(): void {
+  /** Stops the clock. A question that was only looked at leaves no draft. */
+  putAside(): void {
     this.watch = paused(this.watch, this.app.clock.now());
+    if (!this.ink.isEmpty) void this.saveDraft();
   }
 
   /** What a failed save left out goes with the next one. */
   async saveDraft(): Promise<void> {
+    if (this.isMarked) return;
     try {
       const saved = await this.app.notebook.write(async (db) => {
         const changes = [...this.unsaved];

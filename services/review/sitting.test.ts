@@ -35,12 +35,11 @@ async function reviewing(titles, before = async () => undefined) {
   return { app, ids, events, relaunch, sitting: await Sitting.resume(app, events) };
 }
 
-test('a result shows the next question at once, and three taps make one record', async () => {
+test('three taps make one record, and leave the next question unmarked', async () => {
   const { app, ids, sitting } = await reviewing(['A', 'B']);
   sitting.state.current.ink.add(line(1));
-  const taps = [sitting.mark('correct'), sitting.mark('correct'), sitting.mark('correct')];
+  await Promise.all([sitting.mark('correct'), sitting.mark('correct'), sitting.mark('correct')]);
   expect(titleOf(sitting)).toBe('B');
-  await Promise.all(taps);
 
   const [session, ...more] = await listSessions(app, ids[0]);
   expect([session, more]).toMatchObject([{ result: 'correct', origin: 'review' }, []]);
@@ -151,14 +150,15 @@ test('solving time leaves out the background and carries over a relaunch', async
   const { app, ids, sitting, relaunch } = await reviewing(['A']);
   const pass = (ms) => app.clock.set(app.clock.now() + ms);
   const { current } = sitting.state;
-  current.startClock();
+  current.takeUp();
+  current.ink.add(line(1));
+  await settled(app);
   pass(20_000);
-  current.stopClock();
-  await current.saveDraft();
+  current.putAside();
   pass(3_600_000);
 
   const resumed = await relaunch();
-  resumed.state.current.startClock();
+  resumed.state.current.takeUp();
   pass(5_000);
   await resumed.mark('correct', 'concept');
   expect(await listSessions(app, ids[0])).toMatchObject([{ durationMs: 25_000, cause: null }]);

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { createSignal } from '@/lib/ink/signal';
 import {
   afterMark,
@@ -29,11 +31,12 @@ export interface SittingEvents {
   onError(error: unknown): void;
 }
 
-/** A review under way. It takes one step at a time, and ignores any that is asked meanwhile. */
+/** A review under way. It takes one step at a time. */
 export class Sitting {
   readonly changed = createSignal();
   state: SittingState;
 
+  private readonly turn = new Mutex();
   private readonly attempts = new Map<string | undefined, Attempt>();
 
   private constructor(
@@ -54,18 +57,22 @@ export class Sitting {
   }
 
   /** Shows the next question before saving. A failed save brings this one back, ink and all. */
-  mark(result: Result, proposedCause: Cause | null = null): Promise<void> {
-    return this.step(async ({ queue, current }) => {
+  async mark(result: Result, proposedCause: Cause | null = null): Promise<void> {
+    // Waiting its turn would mark a question that the learner has not seen.
+    if (this.turn.isLocked()) return;
+    await this.step(async ({ queue, current }) => {
       if (!current) return;
       const { sessionId, question, startedAt, durationMs, ink } = current;
       const cause = isMiss({ result }) ? proposedCause : null;
       const outcome = { questionId: question.id, result, cause, durationMs };
       const session = { ...outcome, id: sessionId, origin: queue.origin, startedAt };
 
-      await this.show(afterMark(queue, { ...outcome, sessionId }));
       try {
+        current.isMarked = true;
+        await this.show(afterMark(queue, { ...outcome, sessionId }));
         await saveResult(this.app, { ...session, day: today(this.app), strokes: ink.strokes });
       } catch (error) {
+        current.isMarked = false;
         await this.show(queue);
         throw error;
       }
@@ -102,16 +109,17 @@ export class Sitting {
     }
   }
 
-  private async step(work: (state: SittingState) => Promise<void>): Promise<void> {
-    if (this.state.isBusy) return;
-    this.update({ isBusy: true });
-    try {
-      await work(this.state);
-      await this.load(this.state.queue.waiting[1]);
-    } catch (error) {
-      this.events.onError(error);
-    }
-    this.update({ isBusy: false });
+  private step(work: (state: SittingState) => Promise<void>): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      this.update({ isBusy: true });
+      try {
+        await work(this.state);
+        await this.load(this.state.queue.waiting[1]);
+      } catch (error) {
+        this.events.onError(error);
+      }
+      this.update({ isBusy: false });
+    });
   }
 
   /** Passes over questions that have been deleted. */

@@ -1,0 +1,89 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckWorkingButton } from '@/components/ai/CheckWorkingButton';
+import { InkSheet } from '@/components/ink/InkSheet';
+import { QuestionFace, useFaceHeight } from '@/components/ink/QuestionFace';
+import { ToolButton, ToolGroup } from '@/components/ink/ToolButton';
+import { usePageWindows } from '@/components/ink/usePageWindow';
+import { Button } from '@/components/ui/Button';
+import { space } from '@/constants/theme';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { inkSpan } from '@/lib/ink/bounds';
+import { PAGE_MARGIN, strokesOn } from '@/lib/ink/sheet';
+import type { Stroke } from '@/lib/ink/stroke';
+import { MAX_ZOOM } from '@/lib/ink/viewport';
+import { arrangeSession } from '@/lib/review/arrange';
+import type { Question } from '@/services/questions/read-question';
+
+import { useReplay } from './useReplay';
+
+const ZOOM_STEP = 1.5;
+const ROOM_FOR_LABELS = 440;
+const UNMEASURED = { width: 1, height: 1 };
+
+interface Props {
+  question: Question;
+  strokes: Stroke[];
+  onCheck(): void;
+}
+
+/** The sheet of a past session, which can be zoomed and replayed but not changed. */
+export function PastSheet({ question, strokes, onCheck }: Props) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowSize();
+  const [measured, onLayout] = useMeasuredSize();
+  const [faceHeight, onMeasure] = useFaceHeight(question);
+  const { ink, isPlaying, toggle } = useReplay(strokes);
+  const marksEnd = useMemo(() => inkSpan(strokesOn('question', strokes)).bottom, [strokes]);
+
+  const area = measured ?? UNMEASURED;
+  const questionHeight = Math.max(faceHeight, marksEnd + PAGE_MARGIN);
+  const frames = useMemo(() => arrangeSession(area, questionHeight), [area, questionHeight]);
+  const pages = usePageWindows({ ink, frames, questionHeight, paperGrows: false });
+  const { zoom } = pages.paper.window.viewport;
+
+  return (
+    <>
+      <View style={styles.sheet} onLayout={onLayout}>
+        {measured && (
+          <InkSheet ink={ink} pages={pages} mode={isPlaying ? 'replay' : 'read'}>
+            <QuestionFace question={question} onMeasure={onMeasure} />
+          </InkSheet>
+        )}
+      </View>
+      <View style={styles.bar}>
+        <Button
+          pill
+          icon={isPlaying ? 'skip' : 'play'}
+          label={t(isPlaying ? 'history.finishReplay' : 'history.replay')}
+          onPress={toggle}
+          style={styles.replay}
+        />
+        <CheckWorkingButton compact={area.width / fontScale < ROOM_FOR_LABELS} onPress={onCheck} />
+        <ToolGroup>
+          <ToolButton
+            icon="zoomOut"
+            label={t('history.zoomOut')}
+            disabled={zoom <= 1}
+            onPress={() => pages.paper.zoomBy(1 / ZOOM_STEP)}
+          />
+          <ToolButton
+            icon="zoomIn"
+            label={t('history.zoomIn')}
+            disabled={zoom >= MAX_ZOOM}
+            onPress={() => pages.paper.zoomBy(ZOOM_STEP)}
+          />
+        </ToolGroup>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  replay: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
+import { Panel } from '@/components/ui/Panel';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import type { Question } from '@/services/questions/read-question';
+import type { Session } from '@/services/sessions/results';
+import { useSessionsQuery } from '@/store/review-api';
+
+import { SessionRow } from './SessionRow';
+
+const FIRST_ROWS = 5;
+
+export function SessionHistory({ question }: { question: Pick<Question, 'id'> }) {
+  const { t } = useTranslation();
+  const query = useSessionsQuery(question.id, useWhileFocused());
+  const [showsAll, setShowsAll] = useState(false);
+  const comparison = `/question/${question.id}/compare`;
+
+  const viewing = ({ id }: Session) => ({
+    text: t('history.working'),
+    icon: 'chevronRight' as const,
+    onPress: () => router.navigate(`${comparison}?session=${id}`),
+  });
+
+  return (
+    <Panel
+      title={t('history.title')}
+      action={
+        <Button
+          pill
+          icon="compare"
+          label={t('history.compare')}
+          onPress={() => router.navigate(comparison)}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {(sessions) => (
+          <>
+            {sessions.length === 0 && (
+              <AppText variant="small" color="textSecondary">
+                {t('history.empty')}
+              </AppText>
+            )}
+            {sessions
+              .slice(showsAll ? 0 : -FIRST_ROWS)
+              .reverse()
+              .map((session) => (
+                <SessionRow
+                  key={session.id}
+                  session={session}
+                  action={session.hasInk ? viewing(session) : undefined}
+                />
+              ))}
+            {!showsAll && sessions.length > FIRST_ROWS && (
+              <Button
+                pill
+                variant="plain"
+                label={t('history.showAll', { total: sessions.length })}
+                onPress={() => setShowsAll(true)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Panel>
+  );
+}

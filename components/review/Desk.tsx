@@ -1,0 +1,74 @@
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { InkSheet } from '@/components/ink/InkSheet';
+import { placedAt } from '@/components/ink/PageView';
+import { QuestionFace, useFaceHeight } from '@/components/ink/QuestionFace';
+import { usePageWindows } from '@/components/ink/usePageWindow';
+import { useWritingTools } from '@/components/ink/useWritingTools';
+import { colors, radius } from '@/constants/theme';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import type { Size } from '@/lib/geometry/shapes';
+import { arrangeReview } from '@/lib/review/arrange';
+import type { Question } from '@/services/questions/read-question';
+import type { Attempt } from '@/services/review/attempt';
+
+/** Until they have been measured. */
+const USUAL_HEIGHTS = { controls: 108, answer: 140 };
+
+interface Props {
+  area: Size;
+  attempt: Attempt;
+  upNext?: Question;
+  answer: ReactNode;
+  /** The controls, for the width that they get. */
+  children(width: number): ReactNode;
+}
+
+/** Places the sheet's two windows, the answer and the controls. */
+export function Desk({ area, attempt: { question, ink }, upNext, answer, children }: Props) {
+  const { leftHanded } = useWritingTools();
+  const [questionHeight, onMeasure] = useFaceHeight(question);
+  const [controlsSize, onControlsLayout] = useMeasuredSize();
+  const [answerSize, onAnswerLayout] = useMeasuredSize();
+  const controlsHeight = controlsSize?.height ?? USUAL_HEIGHTS.controls;
+  const answerHeight = answer ? (answerSize?.height ?? USUAL_HEIGHTS.answer) : 0;
+
+  const frames = useMemo(
+    () => arrangeReview({ area, questionHeight, answerHeight, controlsHeight, leftHanded }),
+    [area, questionHeight, answerHeight, controlsHeight, leftHanded],
+  );
+  const pages = usePageWindows({ ink, frames, questionHeight, paperGrows: true });
+  const { x: left, width } = frames.controls;
+
+  return (
+    <>
+      <InkSheet ink={ink} pages={pages} mode="write">
+        {[question, upNext].map(
+          (face) =>
+            face && (
+              <QuestionFace
+                key={face.id}
+                question={face}
+                isHidden={face !== question}
+                onMeasure={onMeasure}
+              />
+            ),
+        )}
+      </InkSheet>
+      {answer && (
+        <ScrollView tabIndex={0} style={[styles.answer, placedAt(frames.answer)]}>
+          <View onLayout={onAnswerLayout}>{answer}</View>
+        </ScrollView>
+      )}
+      <View style={[styles.controls, { left, width }]} onLayout={onControlsLayout}>
+        {children(width)}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { borderRadius: radius.card, backgroundColor: colors.card },
+  controls: { position: 'absolute', bottom: 0 },
+});
