@@ -6,7 +6,7 @@ import { CheckWorkingButton } from '@/components/ai/CheckWorkingButton';
 import { InkSheet } from '@/components/ink/InkSheet';
 import { QuestionFace, useFaceHeight } from '@/components/ink/QuestionFace';
 import { ToolButton, ToolGroup } from '@/components/ink/ToolButton';
-import { usePageWindows } from '@/components/ink/usePageWindow';
+import { usePageWindows } from '@/components/ink/usePageWindows';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -57,8 +57,8 @@ export function PastSheet({ question, strokes, onCheck }: Props) {
       <View style={styles.bar}>
         <Button
           pill
-          icon={isPlaying ? 'skip' : 'play'}
-          label={t(isPlaying ? 'history.finishReplay' : 'history.replay')}
+          icon={isPlaying ? 'stop' : 'play'}
+          label={t(isPlaying ? 'history.stop' : 'history.replay')}
           onPress={toggle}
           style={styles.replay}
         />

@@ -32,7 +32,9 @@ export function SessionPane({ question, inked, opensOn, onCheck }: Props) {
 
   function nameOf(named: Session): string {
     if (named === inked[0]) return t('history.first');
-    return named === inked.at(-1) ? t('history.latest') : t('history.nth', { number: named.number });
+    return named === inked.at(-1)
+      ? t('history.latest')
+      : t('history.nth', { number: named.number });
   }
 
   function choose({ id }: Session) {

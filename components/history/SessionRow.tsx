@@ -39,7 +39,12 @@ export function SessionRow({ session, action }: Props) {
       </View>
     </>
   );
-  if (!action) return <View testID="session-row" style={styles.row}>{content}</View>;
+  if (!action)
+    return (
+      <View testID="session-row" style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <TouchableRow
       testID="session-row"

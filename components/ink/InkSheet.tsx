@@ -9,7 +9,7 @@ import { windowAt } from '@/lib/ink/viewport';
 
 import { PageButtons } from './PageButtons';
 import { PageView } from './PageView';
-import type { PageControl } from './usePageWindow';
+import type { PageControl } from './usePageWindows';
 import { useSheetGesture } from './useSheetGesture';
 import { useWritingTools } from './useWritingTools';
 

@@ -7,7 +7,7 @@ import type { Ink } from '@/lib/ink/ink';
 
 import { placedAt } from './PageView';
 import { ToolButton, ToolGroup } from './ToolButton';
-import type { PageControl } from './usePageWindow';
+import type { PageControl } from './usePageWindows';
 
 /** Moves a window for those who hold only a stylus or cannot pinch. It shows when it has a use. */
 export function PageButtons({ ink, control }: { ink: Ink; control: PageControl }) {

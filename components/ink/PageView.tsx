@@ -9,7 +9,7 @@ import { scaleOf, visibleBounds, type PageWindow } from '@/lib/ink/viewport';
 
 import { LiveInk } from './LiveInk';
 import { SettledInk } from './SettledInk';
-import type { PageControl } from './usePageWindow';
+import type { PageControl } from './usePageWindows';
 
 export const placedAt = ({ x, y, width, height }: Rect) =>
   ({ position: 'absolute', left: x, top: y, width, height }) as const;

@@ -36,7 +36,12 @@ export const Toolbar = memo(function Toolbar({ ink, isCompact }: Props) {
   }
 
   const clear = (
-    <ToolButton icon="trash" label={t('ink.clear')} disabled={isEmpty} onPress={() => ink.clear()} />
+    <ToolButton
+      icon="trash"
+      label={t('ink.clear')}
+      disabled={isEmpty}
+      onPress={() => ink.clear()}
+    />
   );
 
   return (
@@ -56,8 +61,18 @@ export const Toolbar = memo(function Toolbar({ ink, isCompact }: Props) {
         <ColorAndSizeChoice />
       )}
       <ToolGroup>
-        <ToolButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={() => ink.undo()} />
-        <ToolButton icon="redo" label={t('common.redo')} disabled={!canRedo} onPress={() => ink.redo()} />
+        <ToolButton
+          icon="undo"
+          label={t('common.undo')}
+          disabled={!canUndo}
+          onPress={() => ink.undo()}
+        />
+        <ToolButton
+          icon="redo"
+          label={t('common.redo')}
+          disabled={!canRedo}
+          onPress={() => ink.redo()}
+        />
         {!isCompact && clear}
       </ToolGroup>
       <ToolGroup>

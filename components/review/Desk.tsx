@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { InkSheet } from '@/components/ink/InkSheet';
 import { placedAt } from '@/components/ink/PageView';
 import { QuestionFace, useFaceHeight } from '@/components/ink/QuestionFace';
-import { usePageWindows } from '@/components/ink/usePageWindow';
+import { usePageWindows } from '@/components/ink/usePageWindows';
 import { useWritingTools } from '@/components/ink/useWritingTools';
 import { colors, radius } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';

@@ -56,7 +56,9 @@ export function MissedList({ missed, onCause }: Props) {
         {(cards) =>
           shown.map((marked) => {
             const card = cards.find(({ id }) => id === marked.questionId);
-            return card && <MissedRow key={card.id} card={card} marked={marked} onCause={onCause} />;
+            return (
+              card && <MissedRow key={card.id} card={card} marked={marked} onCause={onCause} />
+            );
           })
         }
       </Loaded>
@@ -67,7 +69,11 @@ export function MissedList({ missed, onCause }: Props) {
   );
 }
 
-function MissedRow({ card, marked, onCause }: Pick<Props, 'onCause'> & { card: Card; marked: Marked }) {
+function MissedRow({
+  card,
+  marked,
+  onCause,
+}: Pick<Props, 'onCause'> & { card: Card; marked: Marked }) {
   const { t } = useTranslation();
   const dates = useDates();
   const { result, cause, sessionId } = marked;

@@ -3,6 +3,7 @@ import type { Cause, Origin, Result } from '@/lib/schedule/session';
 export interface Marked {
   sessionId: string;
   questionId: string;
+  title: string;
   result: Result;
   cause: Cause | null;
   durationMs: number;

@@ -69,7 +69,7 @@ export class Sitting {
 
       try {
         current.isMarked = true;
-        await this.show(afterMark(queue, { ...outcome, sessionId }));
+        await this.show(afterMark(queue, { ...outcome, sessionId, title: question.title }));
         await saveResult(this.app, { ...session, day: today(this.app), strokes: ink.strokes });
       } catch (error) {
         current.isMarked = false;

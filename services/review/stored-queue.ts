@@ -64,6 +64,7 @@ export const loadReview = (app: AppContext): Promise<ReviewQueue> =>
       .select({
         sessionId: sessions.id,
         questionId: sessions.questionId,
+        title: questions.title,
         origin: sessions.origin,
         result: sessions.result,
         cause: sessions.cause,
@@ -71,6 +72,7 @@ export const loadReview = (app: AppContext): Promise<ReviewQueue> =>
       })
       .from(reviewQueue)
       .innerJoin(sessions, eq(sessions.id, reviewQueue.sessionId))
+      .innerJoin(questions, eq(questions.id, reviewQueue.questionId))
       .orderBy(reviewQueue.position);
 
     const origin = (rows[0] ?? marked[0])?.origin ?? 'manual';

@@ -45,7 +45,11 @@ function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Options): P
     if (chosen?.ink === ink) return { page, frame, viewport: chosen.viewport };
     if (page === 'question') return { page, frame, viewport: openingViewport(frame, printHeight) };
     const startsInView = inkTop * scaleOf(frame) < frame.height - RULE_SPACING;
-    return { page, frame, viewport: { x: 0, y: startsInView ? 0 : inkTop - RULE_SPACING, zoom: 1 } };
+    return {
+      page,
+      frame,
+      viewport: { x: 0, y: startsInView ? 0 : inkTop - RULE_SPACING, zoom: 1 },
+    };
   }, [chosen, ink, page, frame, printHeight, inkTop]);
 
   const endWith = (room: number) =>
@@ -81,7 +85,12 @@ interface SheetOptions {
 
 export function usePageWindows({ ink, frames, questionHeight, paperGrows }: SheetOptions) {
   return {
-    question: usePageWindow({ page: 'question', ink, frame: frames.question, printHeight: questionHeight }),
+    question: usePageWindow({
+      page: 'question',
+      ink,
+      frame: frames.question,
+      printHeight: questionHeight,
+    }),
     paper: usePageWindow({ page: 'paper', ink, frame: frames.paper, grows: paperGrows }),
   };
 }
