@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackupNudge } from '@/components/backup/BackupNudge';
 import { ExamCard } from '@/components/exam/ExamCard';
 import { ForestPreview } from '@/components/forest/ForestPreview';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { ChronicLink } from '@/components/report/ChronicLink';
 import { LinkTile } from '@/components/ui/LinkTile';
 import { space } from '@/constants/theme';
@@ -33,6 +34,7 @@ export const TodayView = memo(function TodayView({ overview }: { overview: Overv
   );
   const notices = (
     <>
+      <ReminderBanner />
       <BackupNudge />
     </>
   );
