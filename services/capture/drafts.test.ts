@@ -2,7 +2,7 @@ import { createTestServices } from '@/dev/testing/test-app';
 import { newDraft } from '@/lib/capture/draft';
 import { BLANK_DETAILS } from '@/lib/questions/details';
 
-import { draftFolder, interruptedCaptures, keepCapture } from './drafts';
+import { draftFolder, holdCapture, interruptedCaptures, keepCapture } from './drafts';
 
 const kept = (id, keptAt) => ({
   draft: newDraft({ id, questionId: `question-${id}` }),
@@ -18,7 +18,9 @@ test('interrupted captures come back as typed, newest first, and leftovers are r
   await app.files.write(`${draftFolder('left')}/a.photo`, Uint8Array.of(1));
   await app.files.write(`${draftFolder('torn')}/draft.json`, Buffer.from('{"draft":'));
 
-  const found = await interruptedCaptures(app, (id) => id === 'open');
+  holdCapture('open');
+
+  const found = await interruptedCaptures(app);
 
   expect(found).toEqual([kept('new', 2), kept('old', 1)]);
   const folders = await app.files.list('drafts/captures');

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { draftSchema } from '@/lib/capture/draft';
@@ -26,13 +27,27 @@ const keptSchema = z.object({ draft: draftSchema, details: typedSchema, keptAt: 
 
 export type KeptCapture = z.infer<typeof keptSchema>;
 
-export const keepCapture = ({ files }: Disk, kept: KeptCapture): Promise<void> =>
-  files.write(recordPath(kept.draft.id), new TextEncoder().encode(JSON.stringify(kept)));
+/** A late write must not bring back a capture that has ended. */
+const inOrder = new Mutex();
+const onScreen = new Set<string>();
+
+/** Marks a capture as under way, until the returned function is called. */
+export function holdCapture(id: string): () => void {
+  onScreen.add(id);
+  return () => void onScreen.delete(id);
+}
+
+export const keepCapture = ({ files }: Disk, kept: KeptCapture) =>
+  inOrder.runExclusive(() =>
+    files.write(recordPath(kept.draft.id), new TextEncoder().encode(JSON.stringify(kept))),
+  );
 
 /** For a capture with nothing unsaved: its photos stay in use, but it is not offered again. */
-export const forgetCapture = ({ files }: Disk, id: string) => files.remove(recordPath(id));
+export const forgetCapture = ({ files }: Disk, id: string) =>
+  inOrder.runExclusive(() => files.remove(recordPath(id)));
 
-export const discardCapture = ({ files }: Disk, id: string) => files.remove(draftFolder(id));
+export const discardCapture = ({ files }: Disk, id: string) =>
+  inOrder.runExclusive(() => files.remove(draftFolder(id)));
 
 async function readCapture({ files }: Disk, id: string): Promise<KeptCapture | null> {
   if ((await files.size(recordPath(id))) === null) return null;
@@ -46,15 +61,12 @@ async function readCapture({ files }: Disk, id: string): Promise<KeptCapture | n
 
 /**
  * The captures that were under way when the app was ended, newest first. Folders that hold nothing
- * to take up again are removed on the way, apart from those of the captures that are `open` now.
+ * to take up again are removed on the way.
  */
-export async function interruptedCaptures(
-  app: Disk,
-  isOpen: (id: string) => boolean,
-): Promise<KeptCapture[]> {
+export async function interruptedCaptures(app: Disk): Promise<KeptCapture[]> {
   const found: KeptCapture[] = [];
   for (const { name: id } of await app.files.list(CAPTURES)) {
-    if (isOpen(id)) continue;
+    if (onScreen.has(id)) continue;
     const kept = await readCapture(app, id);
     if (kept) found.push(kept);
     else await discardCapture(app, id);

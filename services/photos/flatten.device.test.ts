@@ -1,5 +1,3 @@
-import '@/dev/photos/jest-setup';
-
 import sharp from 'sharp';
 
 import { stageGallery } from '@/dev/photos/native-pictures';

@@ -51,3 +51,21 @@ export async function importPhoto(
     throw error;
   }
 }
+
+/** One bad file among several costs the learner only that one. */
+export async function importPhotos(
+  app: Pick<Services, 'files' | 'newId'>,
+  folder: string,
+  photos: readonly IncomingPhoto[],
+) {
+  const sources: Source[] = [];
+  const refusals: unknown[] = [];
+  for (const photo of photos) {
+    await importPhoto(app, folder, photo).then(
+      (source) => sources.push(source),
+      (error: unknown) => refusals.push(error),
+    );
+  }
+  if (sources.length === 0 && refusals.length > 0) throw refusals[0];
+  return { sources, refusals };
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Capture } from '@/components/capture/useCapture';
+import { Icon } from '@/components/ui/Icon';
+import { FileImage } from '@/components/ui/StoredImage';
+import { TouchableRow } from '@/components/ui/Touchable';
+import { colors, radius, space } from '@/constants/theme';
+import { showPhoto } from '@/lib/capture/steps';
+
+/** Every photo of the capture. Those that have given a saved question carry a tick. */
+export function PhotoStrip({ capture: { draft, move } }: { capture: Capture }) {
+  const { t } = useTranslation();
+  const total = draft.sources.length;
+  return (
+    <ScrollView horizontal role="radiogroup" style={styles.strip} contentContainerStyle={styles.row}>
+      {draft.sources.map(({ path }, index) => (
+        <TouchableRow
+          key={path}
+          role="radio"
+          aria-checked={path === draft.shown}
+          label={t('capture.crop.photoOf', { number: index + 1, total })}
+          onPress={() => move(showPhoto(path))}
+          style={[styles.photo, path === draft.shown && styles.shown]}
+        >
+          <FileImage path={path} style={styles.image} />
+          {draft.finished.some(({ source }) => source.path === path) && (
+            <View style={styles.tick}>
+              <Icon name="check" size={14} color="onAccent" />
+            </View>
+          )}
+        </TouchableRow>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
+  row: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+  photo: {
+    padding: 3,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  shown: { borderColor: colors.accent },
+  image: { width: 44, height: 44, borderRadius: radius.control / 2 },
+  tick: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.correct,
+  },
+});

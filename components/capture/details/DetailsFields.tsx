@@ -1,0 +1,86 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Segmented } from '@/components/ui/Segmented';
+import { Field } from '@/components/ui/TextField';
+import { colors, space } from '@/constants/theme';
+import { CATEGORIES, LEVELS } from '@/lib/questions/kinds';
+import { CAUSES } from '@/lib/schedule/session';
+
+import { LineInput } from './FormInputs';
+import { ScopeInput } from './ScopeInput';
+import { TagsInput } from './TagsInput';
+import type { DetailsForm } from './useDetailsForm';
+
+/** What a question is filed under. */
+export function FilingFields({ form }: { form: DetailsForm }) {
+  const { t } = useTranslation();
+  const { field: level } = useController({ control: form.control, name: 'level' });
+  const { field: category } = useController({ control: form.control, name: 'category' });
+  return (
+    <>
+      <ScopeInput form={form} />
+      <View style={styles.pair}>
+        <View style={styles.level}>
+          <Field label={t('details.labels.level')}>
+            <Segmented
+              label={t('details.labels.level')}
+              options={LEVELS.map((value) => ({ value, label: String(value) }))}
+              value={level.value}
+              onChange={level.onChange}
+            />
+          </Field>
+        </View>
+        <View style={styles.category}>
+          <Field label={t('details.labels.category')}>
+            <Segmented
+              label={t('details.labels.category')}
+              options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
+              value={category.value}
+              onChange={category.onChange}
+            />
+          </Field>
+        </View>
+      </View>
+      <TagsInput form={form} />
+    </>
+  );
+}
+
+/** What is kept back until the learner asks for the answer. All of it is optional. */
+export function AnswerFields({ form }: { form: DetailsForm }) {
+  const { t } = useTranslation();
+  const { field: cause } = useController({ control: form.control, name: 'cause' });
+  return (
+    <>
+      <AppText variant="group" role="heading" color="textMuted" style={styles.group}>
+        {t('details.optional')}
+      </AppText>
+      <LineInput form={form} name="answer" />
+      <Field label={t('details.labels.cause')}>
+        <ChipRow>
+          {CAUSES.map((value) => (
+            <Chip
+              key={value}
+              label={t(`common.causes.${value}`)}
+              selected={value === cause.value}
+              onPress={() => cause.onChange(value === cause.value ? null : value)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <LineInput form={form} name="note" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  level: { flexGrow: 1, flexBasis: 220 },
+  category: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
+  group: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.border },
+});

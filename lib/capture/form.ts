@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { BLANK_DETAILS, detailsSchema, type Details } from '@/lib/questions/details';
+
+import { nextTitle } from './next-title';
+
+/** The tags with one more, or the rule that it would break. */
+export function withTag(tags: string[], typed: string): { tags: string[]; fault?: string } {
+  const outcome = detailsSchema.shape.tags.safeParse([...tags, typed]);
+  return { tags: outcome.data ?? tags, fault: outcome.error?.issues[0]?.message };
+}
+
+/** A tag that was typed and not yet entered is saved with the rest. */
+export const formSchema = detailsSchema
+  .extend({ newTag: z.string() })
+  .superRefine(({ tags, newTag }, context) => {
+    const { fault } = withTag(tags, newTag);
+    if (fault) context.addIssue({ code: 'custom', path: ['newTag'], message: fault });
+  })
+  .transform(
+    ({ newTag, ...details }): Details => ({ ...details, tags: withTag(details.tags, newTag).tags }),
+  );
+
+export type FormValues = z.input<typeof formSchema>;
+
+export const formValues = (details: Partial<Details> = {}): FormValues => ({
+  ...BLANK_DETAILS,
+  ...details,
+  newTag: '',
+});
+
+/** What carries over from one question to the next of the same sitting. */
+export const followingDetails = ({ title, scope, level, category, tags }: Details) =>
+  formValues({ title: nextTitle(title), scope, level, category, tags });
+
+/** Only what the learner changed, so that a transcript that arrived meanwhile is not wiped. */
+export const changedDetails = (before: Details, after: Details): Partial<Details> =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof Details]),
+    ),
+  );
