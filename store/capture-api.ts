@@ -1,9 +1,10 @@
 import type { NewPhoto } from '@/lib/photos/photo';
 import type { Picture } from '@/lib/photos/picture';
 import { discardCapture, interruptedCaptures } from '@/services/capture/drafts';
-import { canRetake, retouchSavedPhoto } from '@/services/capture/saved-photo';
+import { canRetake } from '@/services/capture/retake';
 import { develop, flattenToFile, readDeveloped } from '@/services/photos/develop';
 import { findFrames } from '@/services/photos/find-frames';
+import { retouchSavedPhoto } from '@/services/photos/retouch-saved';
 
 import { api, run } from './api';
 import type { AppThunk } from './store';
@@ -15,7 +16,7 @@ const captureApi = api.injectEndpoints({
     developed: build.query({ queryFn: run(develop) }),
     interruptedCaptures: build.query({ queryFn: run(interruptedCaptures), keepUnusedDataFor: 0 }),
     discardCapture: build.mutation({ queryFn: run(discardCapture) }),
-    canRetake: build.query({ queryFn: run(canRetake), keepUnusedDataFor: 0 }),
+    canRetake: build.query({ queryFn: run(canRetake), providesTags: ['Questions'], keepUnusedDataFor: 0 }),
     retouchSavedPhoto: build.mutation({
       queryFn: run(retouchSavedPhoto),
       invalidatesTags: ['Questions'],

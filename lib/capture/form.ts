@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import { BLANK_DETAILS, detailsSchema, type Details } from '@/lib/questions/details';
@@ -5,9 +6,9 @@ import { BLANK_DETAILS, detailsSchema, type Details } from '@/lib/questions/deta
 import { nextTitle } from './next-title';
 
 /** The tags with one more, or the rule that it would break. */
-export function withTag(tags: string[], typed: string): { tags: string[]; fault?: string } {
+export function withTag(tags: string[], typed: string): { tags: string[]; fault?: ParseKeys } {
   const outcome = detailsSchema.shape.tags.safeParse([...tags, typed]);
-  return { tags: outcome.data ?? tags, fault: outcome.error?.issues[0]?.message };
+  return { tags: outcome.data ?? tags, fault: outcome.error?.issues[0]?.message as ParseKeys };
 }
 
 /** A tag that was typed and not yet entered is saved with the rest. */

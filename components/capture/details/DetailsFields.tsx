@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TagsField } from '@/components/capture/TagsField';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -13,8 +14,13 @@ import { CAUSES } from '@/lib/schedule/session';
 
 import { LineInput } from './FormInputs';
 import { ScopeInput } from './ScopeInput';
-import { TagsInput } from './TagsInput';
-import type { DetailsForm } from './useDetailsForm';
+import { useTextInput, type DetailsForm } from './useDetailsForm';
+
+function TagsInput({ form }: { form: DetailsForm }) {
+  const { value, onChange } = useController({ control: form.control, name: 'tags' }).field;
+  const { ref, defaultValue, onChangeText } = useTextInput(form, 'newTag');
+  return <TagsField ref={ref} value={value} onChange={onChange} defaultTyped={defaultValue} onType={onChangeText} />;
+}
 
 /** What a question is filed under. */
 export function FilingFields({ form }: { form: DetailsForm }) {

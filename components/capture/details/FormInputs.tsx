@@ -25,6 +25,5 @@ export function LineInput({ form, name }: Props<'title' | 'scope' | 'answer' | '
 
 export function RichInput({ form, name }: Props<'text' | 'explanationText'>) {
   const { t } = useTranslation();
-  const { ref: _ref, ...input } = useTextInput(form, name);
-  return <RichTextField label={t(`details.labels.${name}`)} {...input} />;
+  return <RichTextField label={t(`details.labels.${name}`)} {...useTextInput(form, name)} />;
 }

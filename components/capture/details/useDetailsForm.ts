@@ -21,7 +21,7 @@ export const submit = (
 ) =>
   form.handleSubmit(async (details) => {
     if (hasPhoto || details.text) await save(details);
-    else form.setError('text', { message: 'details.textRequired' satisfies ParseKeys });
+    else form.setError('text', { message: 'details.textRequired' satisfies ParseKeys }, { shouldFocus: true });
   })();
 
 export type TextName = 'title' | 'scope' | 'newTag' | 'answer' | 'note' | 'text' | 'explanationText';
