@@ -16,7 +16,11 @@ const captureApi = api.injectEndpoints({
     developed: build.query({ queryFn: run(develop) }),
     interruptedCaptures: build.query({ queryFn: run(interruptedCaptures), keepUnusedDataFor: 0 }),
     discardCapture: build.mutation({ queryFn: run(discardCapture) }),
-    canRetake: build.query({ queryFn: run(canRetake), providesTags: ['Questions'], keepUnusedDataFor: 0 }),
+    canRetake: build.query({
+      queryFn: run(canRetake),
+      providesTags: ['Questions'],
+      keepUnusedDataFor: 0,
+    }),
     retouchSavedPhoto: build.mutation({
       queryFn: run(retouchSavedPhoto),
       invalidatesTags: ['Questions'],

@@ -14,5 +14,10 @@ export function BusyCover() {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', inset: 0, justifyContent: 'center', backgroundColor: colors.scrim },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
 });

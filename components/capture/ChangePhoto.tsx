@@ -60,7 +60,11 @@ export function ChangePhoto({ question, role, action }: Props) {
         canRetake || role === 'explanation' ? (
           <ReplacePhoto id={id} role={role} onDone={goBack} />
         ) : (
-          <EmptyState icon="pen" title={t('capture.writtenOn.title')} message={t('capture.writtenOn.message')}>
+          <EmptyState
+            icon="pen"
+            title={t('capture.writtenOn.title')}
+            message={t('capture.writtenOn.message')}
+          >
             <Button label={t('common.back')} onPress={goBack} />
           </EmptyState>
         )

@@ -42,7 +42,9 @@ export function ReplacePhoto({ id, role, onDone }: Props) {
           title={t(`capture.titles.${role}`)}
           closeLabel={t('common.cancel')}
           onClose={exit.cancel}
-          footer={<Button variant="primary" label={t('common.save')} busy={isSaving} onPress={save} />}
+          footer={
+            <Button variant="primary" label={t('common.save')} busy={isSaving} onPress={save} />
+          }
         >
           <PictureField capture={capture} role="question" picture={picture} share={0.55} />
         </Sheet>

@@ -56,7 +56,11 @@ export function TagsField({ value, onChange, defaultTyped = '', onType, ref }: P
         error={fault && t(fault, LIMITS)}
         onChangeText={type}
         onSubmitEditing={({ nativeEvent }) => add(nativeEvent.text)}
-        trailing={typed !== '' && <IconButton icon="add" label={t('details.addTag')} onPress={() => add(typed)} />}
+        trailing={
+          typed !== '' && (
+            <IconButton icon="add" label={t('details.addTag')} onPress={() => add(typed)} />
+          )
+        }
       />
       <ChipRow>
         {value.map((tag) => (

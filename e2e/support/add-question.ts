@@ -47,7 +47,8 @@ export async function addQuestion(page: Page, entry: Entry): Promise<void> {
     Answer: entry.answer,
     'Note to self': entry.note,
   };
-  for (const [name, value] of Object.entries(texts)) if (value) await field(sheet, name).fill(value);
+  for (const [name, value] of Object.entries(texts))
+    if (value) await field(sheet, name).fill(value);
   for (const choice of [entry.level, entry.category]) {
     if (choice) await sheet.getByRole('radio', { name: String(choice) }).click();
   }

@@ -22,7 +22,9 @@ export async function asFile(picture: Sharp): Promise<PictureFile> {
 function printLine(x: number, y: number, letters: number): string {
   const shapes = ['h7v-10h-7z', 'v-10h7v10', 'v-14m0 5h7v9', 'h7m-7 0l7 -10h-7'];
   const marks = Array.from({ length: letters }, (_, index) =>
-    (index + y) % 6 === 5 && index > 1 ? '' : `M${x + index * 11} ${y}${shapes[(index * y + index) % 4]}`,
+    (index + y) % 6 === 5 && index > 1
+      ? ''
+      : `M${x + index * 11} ${y}${shapes[(index * y + index) % 4]}`,
   );
   return `<path d="${marks.join('')}" fill="none" stroke="#222" stroke-width="1.6"/>`;
 }

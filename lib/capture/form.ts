@@ -18,9 +18,10 @@ export const formSchema = detailsSchema
     const { fault } = withTag(tags, newTag);
     if (fault) context.addIssue({ code: 'custom', path: ['newTag'], message: fault });
   })
-  .transform(
-    ({ newTag, ...details }): Details => ({ ...details, tags: withTag(details.tags, newTag).tags }),
-  );
+  .transform(({ newTag, ...details }): Details => ({
+    ...details,
+    tags: withTag(details.tags, newTag).tags,
+  }));
 
 export type FormValues = z.input<typeof formSchema>;
 

@@ -100,7 +100,9 @@ export function CropEditor({ capture, source, title, onCancel }: Props) {
         >
           {hint()}
         </AppText>
-        {tapCount > 0 && <Chip label={t('capture.crop.startOver')} onPress={() => place(corners)} />}
+        {tapCount > 0 && (
+          <Chip label={t('capture.crop.startOver')} onPress={() => place(corners)} />
+        )}
       </View>
       {draft.sources.length > 1 && <PhotoStrip capture={capture} />}
     </EditorFrame>

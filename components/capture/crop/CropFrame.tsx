@@ -62,7 +62,12 @@ export function CropFrame({ live: { frame, taps }, box }: { live: LiveCorners; b
 
   return (
     <>
-      <Svg aria-hidden width={width} height={height} style={[StyleSheet.absoluteFill, styles.inert]}>
+      <Svg
+        aria-hidden
+        width={width}
+        height={height}
+        style={[StyleSheet.absoluteFill, styles.inert]}
+      >
         <AnimatedPath animatedProps={shade} fill={colors.editor} opacity={0.5} fillRule="evenodd" />
         <AnimatedPath animatedProps={outline} fill="none" strokeWidth={2} strokeLinejoin="round" />
       </Svg>

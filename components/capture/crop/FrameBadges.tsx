@@ -62,7 +62,11 @@ export function FrameBadges({ box, suggested, taken, current, onPick }: Props) {
               {isTaken ? (
                 <Tick />
               ) : (
-                <AppText variant="action" color={isCurrent ? 'onAccent' : 'accent'} allowFontScaling={false}>
+                <AppText
+                  variant="action"
+                  color={isCurrent ? 'onAccent' : 'accent'}
+                  allowFontScaling={false}
+                >
                   {number}
                 </AppText>
               )}
@@ -71,7 +75,12 @@ export function FrameBadges({ box, suggested, taken, current, onPick }: Props) {
         );
       })}
       {spots.slice(suggested.length).map((spot, index) => (
-        <View key={index} role="img" aria-label={t('capture.crop.taken')} style={[at(spot), styles.inert]}>
+        <View
+          key={index}
+          role="img"
+          aria-label={t('capture.crop.taken')}
+          style={[at(spot), styles.inert]}
+        >
           <View style={[styles.badge, styles.taken]}>
             <Tick />
           </View>

@@ -13,7 +13,12 @@ export function PhotoStrip({ capture: { draft, move } }: { capture: Capture }) {
   const { t } = useTranslation();
   const total = draft.sources.length;
   return (
-    <ScrollView horizontal role="radiogroup" style={styles.strip} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      style={styles.strip}
+      contentContainerStyle={styles.row}
+    >
       {draft.sources.map(({ path }, index) => (
         <TouchableRow
           key={path}

@@ -44,7 +44,9 @@ export function useCornerGesture({ frame, taps, focus, report }: LiveCorners, bo
       .maxPointers(1)
       .onBegin(({ x, y }) => {
         const touch = { x, y };
-        const handles = frame.get().map((at) => ({ x: left + at.x * scale, y: top + at.y * scale }));
+        const handles = frame
+          .get()
+          .map((at) => ({ x: left + at.x * scale, y: top + at.y * scale }));
         const gaps = handles.map((handle) => distance(handle, touch));
         const index = gaps.indexOf(Math.min(REACH, ...gaps));
         const corner = handles[index];

@@ -19,7 +19,15 @@ import { useTextInput, type DetailsForm } from './useDetailsForm';
 function TagsInput({ form }: { form: DetailsForm }) {
   const { value, onChange } = useController({ control: form.control, name: 'tags' }).field;
   const { ref, defaultValue, onChangeText } = useTextInput(form, 'newTag');
-  return <TagsField ref={ref} value={value} onChange={onChange} defaultTyped={defaultValue} onType={onChangeText} />;
+  return (
+    <TagsField
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      defaultTyped={defaultValue}
+      onType={onChangeText}
+    />
+  );
 }
 
 /** What a question is filed under. */
@@ -45,7 +53,10 @@ export function FilingFields({ form }: { form: DetailsForm }) {
           <Field label={t('details.labels.category')}>
             <Segmented
               label={t('details.labels.category')}
-              options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
+              options={CATEGORIES.map((value) => ({
+                value,
+                label: t(`common.categories.${value}`),
+              }))}
               value={category.value}
               onChange={category.onChange}
             />

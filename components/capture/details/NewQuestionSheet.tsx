@@ -45,7 +45,11 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
         </AppText>
       )}
       <View style={styles.actions}>
-        <Button label={t('details.saveAndAdd')} onPress={() => save('another')} style={styles.another} />
+        <Button
+          label={t('details.saveAndAdd')}
+          onPress={() => save('another')}
+          style={styles.another}
+        />
         <Button
           variant="primary"
           label={t('common.save')}
@@ -58,7 +62,12 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
   );
 
   return (
-    <Sheet title={t('details.newTitle')} closeLabel={t('common.cancel')} onClose={onCancel} footer={footer}>
+    <Sheet
+      title={t('details.newTitle')}
+      closeLabel={t('common.cancel')}
+      onClose={onCancel}
+      footer={footer}
+    >
       {question && <PictureField capture={capture} role="question" picture={question} />}
       <LineInput form={form} name="title" />
       {draft.typed && <RichInput form={form} name="text" />}
@@ -71,7 +80,11 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
           <PictureField capture={capture} role="explanation" picture={explanation} />
         </Field>
       ) : (
-        <Button icon="camera" label={t('details.addExplanation')} onPress={() => move(addPart('explanation'))} />
+        <Button
+          icon="camera"
+          label={t('details.addExplanation')}
+          onPress={() => move(addPart('explanation'))}
+        />
       )}
     </Sheet>
   );

@@ -73,7 +73,11 @@ export function PictureField({ capture: { folder, move }, role, picture, share =
           onPress={() => move(retouch(role))}
         />
         {parts.length < PHOTO_LIMITS.parts && (
-          <Chip icon="add" label={t('details.picture.addPart')} onPress={() => move(addPart(role))} />
+          <Chip
+            icon="add"
+            label={t('details.picture.addPart')}
+            onPress={() => move(addPart(role))}
+          />
         )}
         {(parts.length > 1 || role === 'explanation') && (
           <Chip

@@ -19,7 +19,10 @@ export function ScopeInput({ form }: { form: DetailsForm }) {
   const [picks, setPicks] = useState(0);
 
   function pick(scope: string) {
-    form.setValue('scope', scope === typed ? '' : scope, { shouldDirty: true, shouldValidate: true });
+    form.setValue('scope', scope === typed ? '' : scope, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
     setPicks(picks + 1);
   }
 

@@ -11,7 +11,11 @@ import { LIMITS } from '@/lib/questions/limits';
 export type DetailsForm = UseFormReturn<FormValues, unknown, Details>;
 
 export const useDetailsForm = (details?: Partial<Details>): DetailsForm =>
-  useForm({ defaultValues: formValues(details), resolver: zodResolver(formSchema), mode: 'onChange' });
+  useForm({
+    defaultValues: formValues(details),
+    resolver: zodResolver(formSchema),
+    mode: 'onChange',
+  });
 
 /** Saves if the form is in order. Otherwise each error shows beside its field. */
 export const submit = (
@@ -21,10 +25,16 @@ export const submit = (
 ) =>
   form.handleSubmit(async (details) => {
     if (hasPhoto || details.text) await save(details);
-    else form.setError('text', { message: 'details.textRequired' satisfies ParseKeys }, { shouldFocus: true });
+    else
+      form.setError(
+        'text',
+        { message: 'details.textRequired' satisfies ParseKeys },
+        { shouldFocus: true },
+      );
   })();
 
-export type TextName = 'title' | 'scope' | 'newTag' | 'answer' | 'note' | 'text' | 'explanationText';
+export type TextName =
+  'title' | 'scope' | 'newTag' | 'answer' | 'note' | 'text' | 'explanationText';
 
 /** The input keeps its own text: handing it back on each key would break Korean composition. */
 export function useTextInput({ control }: DetailsForm, name: TextName) {
@@ -32,5 +42,10 @@ export function useTextInput({ control }: DetailsForm, name: TextName) {
   const { field, fieldState } = useController({ control, name });
   const [defaultValue] = useState(field.value);
   const rule = fieldState.error?.message as ParseKeys | undefined;
-  return { ref: field.ref, defaultValue, onChangeText: field.onChange, error: rule && t(rule, LIMITS) };
+  return {
+    ref: field.ref,
+    defaultValue,
+    onChangeText: field.onChange,
+    error: rule && t(rule, LIMITS),
+  };
 }

@@ -43,7 +43,9 @@ export function SourceStep({ capture, title, startsQuestions, notice, onCancel }
   const [isLit, setIsLit] = useState(false);
 
   async function takePicture() {
-    const picture = await camera.current?.takePictureAsync({ quality: 0.92, imageType: 'jpg' }).catch(() => null);
+    const picture = await camera.current
+      ?.takePictureAsync({ quality: 0.92, imageType: 'jpg' })
+      .catch(() => null);
     if (!picture) throw new AppError('capture.errors.camera');
     return [picture];
   }
@@ -99,7 +101,9 @@ export function SourceStep({ capture, title, startsQuestions, notice, onCancel }
             onPress: () => takeIn(pickFromGallery(startsQuestions)),
           }}
           other={otherChoice()}
-          shutter={hasCamera ? { disabled: lens !== 'ready' || isShooting, onPress: shoot } : undefined}
+          shutter={
+            hasCamera ? { disabled: lens !== 'ready' || isShooting, onPress: shoot } : undefined
+          }
         />
       </View>
       {isOpening && <BusyCover />}
@@ -110,8 +114,24 @@ export function SourceStep({ capture, title, startsQuestions, notice, onCancel }
 const styles = StyleSheet.create({
   body: { flex: 1 },
   beside: { flexDirection: 'row', paddingLeft: space.lg, paddingBottom: space.lg },
-  finder: { flex: 1, overflow: 'hidden', borderRadius: radius.panel, backgroundColor: colors.background },
+  finder: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.panel,
+    backgroundColor: colors.background,
+  },
   across: { marginHorizontal: space.md },
-  notices: { position: 'absolute', top: space.md, left: space.md, right: space.md, alignItems: 'center' },
-  notice: { width: '100%', maxWidth: size.sheet, borderRadius: radius.card, backgroundColor: colors.bar },
+  notices: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+  },
+  notice: {
+    width: '100%',
+    maxWidth: size.sheet,
+    borderRadius: radius.card,
+    backgroundColor: colors.bar,
+  },
 });
