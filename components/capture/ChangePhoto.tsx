@@ -10,6 +10,7 @@ import { useApp } from '@/hooks/useApp';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { PhotoEdits } from '@/lib/photos/photo-edits';
 import type { PhotoRole } from '@/lib/questions/kinds';
+import { differs } from '@/lib/retouch/retouching';
 import type { Question } from '@/services/questions/read-question';
 import { useCanRetakeQuery, useRetouchSavedPhotoMutation } from '@/store/capture-api';
 
@@ -46,7 +47,7 @@ export function ChangePhoto({ question, role, action }: Props) {
         <RetouchEditor
           path={original}
           edits={opened.edits}
-          onDone={(edits) => saveEdits(original, edits)}
+          onDone={(edits) => (differs(edits, opened.edits) ? saveEdits(original, edits) : goBack())}
           onCancel={goBack}
         />
         {isSaving && <BusyCover />}

@@ -46,7 +46,7 @@ export function ReplacePhoto({ id, role, onDone }: Props) {
             <Button variant="primary" label={t('common.save')} busy={isSaving} onPress={save} />
           }
         >
-          <PictureField capture={capture} role="question" picture={picture} share={0.55} />
+          <PictureField capture={capture} role="question" picture={picture} large />
         </Sheet>
       )}
     </PhotoSteps>

@@ -16,6 +16,7 @@ import { IconButton } from './Button';
 import { Scrim } from './Scrim';
 
 const FULL_HEIGHT = ['100%'];
+const LEAST_ASIDE = 380;
 const SLIDE = { duration: 180 };
 
 interface Props {
@@ -25,14 +26,16 @@ interface Props {
   closeLabel?: string;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
+  /** Stands beside the sheet in a wide window, and leads its content otherwise. */
+  renderAside?(isBeside: boolean): ReactNode;
   children: ReactNode;
 }
 
 /** A full-height sheet whose content scrolls. Mount it last in a screen that is not a tab. */
-export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
+export function Sheet({ title, onClose, closeLabel, footer, renderAside, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const { width, isPhone } = useWindowSize();
+  const { width, isPhone, isLandscape } = useWindowSize();
   const sheet = useRef<BottomSheet>(null);
   const [footerSize, measureFooter] = useMeasuredSize();
   useBackPress(onClose, useIsFocused());
@@ -42,10 +45,16 @@ export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
     sheet.current?.expand();
   }
 
+  const spare = Math.max(0, width - size.sheet);
+  const isBeside = renderAside !== undefined && spare >= LEAST_ASIDE && isLandscape;
+  const marginLeft = isBeside ? spare - space.xl : spare / 2;
   const sides = { paddingHorizontal: isPhone ? space.lg : space.xl };
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <Scrim onPress={onClose} />
+      {isBeside && (
+        <View style={[styles.aside, { top, bottom, width: marginLeft }]}>{renderAside(true)}</View>
+      )}
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -62,7 +71,7 @@ export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
         onClose={handleSwipedDown}
         backgroundComponent={null}
         handleComponent={Grip}
-        style={[styles.sheet, { marginHorizontal: Math.max(0, (width - size.sheet) / 2) }]}
+        style={[styles.sheet, { marginLeft, marginRight: spare - marginLeft }]}
       >
         <View style={[styles.header, sides]}>
           <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
@@ -80,6 +89,7 @@ export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, sides, { paddingBottom: bottom + space.xl }]}
         >
+          {!isBeside && renderAside?.(false)}
           {children}
         </KeyboardAwareScrollView>
         {footer && (
@@ -100,6 +110,7 @@ export function Sheet({ title, onClose, closeLabel, footer, children }: Props) {
 const Grip = () => <View style={styles.grip} />;
 
 const styles = StyleSheet.create({
+  aside: { position: 'absolute', justifyContent: 'center', padding: space.xl },
   sheet: {
     backgroundColor: colors.bar,
     borderTopLeftRadius: radius.sheet,

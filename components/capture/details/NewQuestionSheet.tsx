@@ -67,8 +67,8 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
       closeLabel={t('common.cancel')}
       onClose={onCancel}
       footer={footer}
+      renderAside={question ? (isBeside) => <PictureField capture={capture} role="question" picture={question} large={isBeside} /> : undefined}
     >
-      {question && <PictureField capture={capture} role="question" picture={question} />}
       <LineInput form={form} name="title" />
       {draft.typed && <RichInput form={form} name="text" />}
       <FilingFields form={form} />

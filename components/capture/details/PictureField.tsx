@@ -13,6 +13,7 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 import { addPart, recrop, removeLastPart, retouch, setEdits } from '@/lib/capture/steps';
 import { PHOTO_LIMITS } from '@/lib/photos/limits';
 import type { Picture } from '@/lib/photos/picture';
+import { stackParts } from '@/lib/photos/stack';
 import type { PhotoRole } from '@/lib/questions/kinds';
 import { useDevelopedQuery, useFlattenedQuery } from '@/store/capture-api';
 
@@ -20,16 +21,18 @@ interface Props {
   capture: Capture;
   role: PhotoRole;
   picture: Picture;
-  /** How much of the window's height the preview takes. */
-  share?: number;
+  /** It shares its column with no field, and may take most of the height. */
+  large?: boolean;
 }
 
 /** A picture as it will be saved, with the tools that change it. */
-export function PictureField({ capture: { folder, move }, role, picture, share = 0.22 }: Props) {
+export function PictureField({ capture: { folder, move }, role, picture, large }: Props) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { height } = useWindowSize();
   const { parts, edits } = picture;
+  const shape = stackParts(parts);
+  const box = { aspectRatio: shape.width / shape.height, maxHeight: height * (large ? 0.62 : 0.24) };
   const flattened = useFlattenedQuery({ folder, parts });
   const original = flattened.currentData;
   const developed = useDevelopedQuery(original ? { folder, original, edits } : skipToken);
@@ -45,7 +48,7 @@ export function PictureField({ capture: { folder, move }, role, picture, share =
           action={{ label: t('common.retry'), onPress: failed.refetch }}
         />
       ) : (
-        <View style={[styles.paper, { height: Math.max(140, height * share) }]}>
+        <View style={[styles.paper, box]}>
           {developed.data ? (
             <FileImage
               testID={`${role}-preview`}
@@ -92,8 +95,11 @@ export function PictureField({ capture: { folder, move }, role, picture, share =
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
+  field: { gap: space.sm },
   paper: {
+    minWidth: '100%',
+    maxWidth: '100%',
+    minHeight: 96,
     justifyContent: 'center',
     padding: space.sm,
     borderRadius: radius.card,
