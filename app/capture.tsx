@@ -1,8 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { CaptureScreen } from '@/components/capture/CaptureScreen';
 
+/** No swipe back: handles and brush strokes start near the screen's edge. */
 export default function CaptureRoute() {
   const { resume } = useLocalSearchParams<{ resume?: string }>();
-  return <CaptureScreen resumeId={resume} />;
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <CaptureScreen resumeId={resume} />
+    </>
+  );
 }

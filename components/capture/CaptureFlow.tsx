@@ -15,6 +15,7 @@ import { useSharedPhoto } from './useSharedPhoto';
 interface Props {
   /** The path of a picture from another app. The capture then opens on the form. */
   sharedPhoto?: string;
+  onSharedPhotoError?(error: unknown): void;
   resumed?: KeptCapture;
   /** Shown over the camera until there is a photo. */
   notice?: ReactNode;
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** From a photo, or none, to one or more saved questions. */
-export function CaptureFlow({ sharedPhoto, resumed, notice, onDone }: Props) {
+export function CaptureFlow({ sharedPhoto, onSharedPhotoError, resumed, notice, onDone }: Props) {
   const capture = useCapture(resumed?.draft);
   const { draft } = capture;
   const form = useDetailsForm(resumed?.details);
@@ -33,7 +34,7 @@ export function CaptureFlow({ sharedPhoto, resumed, notice, onDone }: Props) {
     () => isDirty || isResumedQuestion || hasUnsavedPhotos(draft),
     (saved) => onDone(saved || draft.savedCount > 0),
   );
-  useSharedPhoto(sharedPhoto, capture, form, exit.cancel);
+  useSharedPhoto(sharedPhoto, capture, form, onSharedPhotoError);
   // A share is never brought back after a restart: the picture is still in the app that sent it.
   useKeptOnDisk(sharedPhoto ? null : draft, form, exit.isUnsaved);
 

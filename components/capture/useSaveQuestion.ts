@@ -38,9 +38,11 @@ export function useSaveQuestion(
       const id = draft.questionId;
       await createQuestion({ ...details, id, photo, explanationPhoto }).unwrap();
 
-      toast.show(t('common.saved'));
+      const isLast = then === 'finish' && photosToCome(draft).length === 0;
+      // Back in the crop editor, the title counts what is saved, and a toast would cover its tools.
+      if (isLast || draft.typed) toast.show(t('common.saved'));
       if (transcribe && photo) startTranscribing(id);
-      if (then === 'finish' && photosToCome(draft).length === 0) return onFinished();
+      if (isLast) return onFinished();
       form.reset(followingDetails(details));
       move(nextQuestion(newId(), then === 'another' ? 'same' : 'waiting'));
     }),

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { useToast } from '@/hooks/useToast';
 import { formValues } from '@/lib/capture/form';
 import { acceptCrop, addPhotos } from '@/lib/capture/steps';
 import { wholePhoto } from '@/lib/photos/picture';
@@ -16,10 +15,9 @@ export function useSharedPhoto(
   path: string | undefined,
   { folder, move }: Capture,
   form: DetailsForm,
-  onRefused: () => void,
+  onRefused?: (error: unknown) => void,
 ) {
   const app = useApp();
-  const { showError } = useToast();
 
   const open = useEffectEvent(async (shared: string) => {
     try {
@@ -33,8 +31,7 @@ export function useSharedPhoto(
       move(addPhotos([source]));
       move(acceptCrop(wholePhoto(source).corners));
     } catch (error) {
-      showError(error);
-      onRefused();
+      onRefused?.(error);
     }
   });
 

@@ -61,7 +61,8 @@ export const acceptCrop =
   (corners: Quad): Move =>
   (draft) => {
     const source = shownSource(draft);
-    if (!source) return draft;
+    // A second press of Next must not add the crop again.
+    if (!source || draft.step !== 'crop') return draft;
     const part = { source, corners };
     const before = draft[draft.role];
     const extend = draft.recropping ? recropped : appendPart;

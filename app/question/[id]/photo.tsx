@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { ChangePhoto } from '@/components/capture/ChangePhoto';
 import { WithQuestion } from '@/components/question/WithQuestion';
@@ -14,8 +14,11 @@ export default function PhotoRoute() {
     action: action === 'retouch' ? action : 'replace',
   } as const;
   return (
-    <WithQuestion id={id}>
-      {(question) => <ChangePhoto question={question} {...change} />}
-    </WithQuestion>
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <WithQuestion id={id}>
+        {(question) => <ChangePhoto question={question} {...change} />}
+      </WithQuestion>
+    </>
   );
 }

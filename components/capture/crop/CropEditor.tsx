@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Capture } from '@/components/capture/useCapture';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EditorFrame } from '@/components/ui/EditorFrame';
-import { size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { hasReachedDetails, unsavedParts } from '@/lib/capture/draft';
 import { acceptCrop, openCamera, rotatePhoto } from '@/lib/capture/steps';
@@ -15,6 +14,7 @@ import { cornersAt, shownSize, type Source } from '@/lib/photos/picture';
 import { turnCorners } from '@/lib/photos/turns';
 import { useFramesQuery } from '@/store/capture-api';
 
+import { CropHint } from './CropHint';
 import { CropStage } from './CropStage';
 import { FrameBadges } from './FrameBadges';
 import { PhotoStrip } from './PhotoStrip';
@@ -30,7 +30,7 @@ interface Props {
 export function CropEditor({ capture, source, title, onCancel }: Props) {
   const { t } = useTranslation();
   const { draft, move } = capture;
-  const { isPhone, fontScale } = useWindowSize();
+  const { isPhone, isLandscape } = useWindowSize();
   const photo = shownSize(source);
   const redone = draft.recropping ? draft[draft.role]?.parts.at(-1) : undefined;
   const { corners, tapCount, live, place } = useCorners(redone?.corners ?? cornersOf(photo));
@@ -46,22 +46,18 @@ export function CropEditor({ capture, source, title, onCancel }: Props) {
     move(rotatePhoto);
   }
 
-  function hint() {
-    if (tapCount > 0) return t('capture.crop.tapMore', { count: 4 - tapCount });
-    return t(`capture.crop.${fault ?? (suggested.length > 0 ? 'hintWithFrames' : 'hint')}`);
-  }
-
   const tools = [
     { icon: 'rotate', label: t('capture.crop.rotate'), onPress: rotate },
     { icon: 'expand', label: t('capture.crop.whole'), onPress: () => place(cornersOf(photo)) },
     { icon: 'camera', label: t('capture.crop.newPhoto'), onPress: () => move(openCamera) },
   ] as const;
+  const isBetweenQuestions = draft.savedCount > 0 && !hasReachedDetails(draft);
 
   return (
     <EditorFrame
-      title={title}
+      title={isBetweenQuestions ? t('capture.crop.saved', { count: draft.savedCount }) : title}
       onCancel={onCancel}
-      cancelLabel={draft.savedCount > 0 && !hasReachedDetails(draft) ? t('common.done') : undefined}
+      cancelLabel={isBetweenQuestions ? t('common.done') : undefined}
       action={
         <Button
           variant="primary"
@@ -72,52 +68,44 @@ export function CropEditor({ capture, source, title, onCancel }: Props) {
         />
       }
     >
-      <View style={styles.tools}>
-        {tools.map(({ icon, ...tool }) => (
-          <Chip key={icon} icon={isPhone ? undefined : icon} {...tool} />
-        ))}
-      </View>
-      <CropStage source={source} live={live}>
-        {(box) => (
-          <FrameBadges
-            box={box}
-            // A badge must not swallow the tap for a corner.
-            suggested={tapCount > 0 ? [] : suggested}
-            taken={taken}
-            current={corners}
-            onPick={place}
+      {/* A page is tall, so in landscape the tools stand aside and leave it the height. */}
+      <View style={[styles.body, isLandscape && styles.beside]}>
+        <View style={[styles.tools, isLandscape && styles.stacked]}>
+          {tools.map(({ icon, ...tool }) => (
+            <Chip key={icon} icon={isPhone ? undefined : icon} {...tool} />
+          ))}
+        </View>
+        <View style={styles.body}>
+          <CropStage source={source} live={live}>
+            {(box) => (
+              <FrameBadges
+                box={box}
+                // A badge must not swallow the tap for a corner.
+                suggested={tapCount > 0 ? [] : suggested}
+                taken={taken}
+                current={corners}
+                onPick={place}
+              />
+            )}
+          </CropStage>
+          <CropHint
+            tapCount={tapCount}
+            fault={fault}
+            hasFrames={suggested.length > 0}
+            onClearTaps={() => place(corners)}
           />
-        )}
-      </CropStage>
-      {/* Its height is fixed, so that a longer hint never moves the photo under the finger. */}
-      <View style={[styles.hint, { height: size.touch * Math.min(2, Math.max(1, fontScale)) }]}>
-        <AppText
-          variant={isPhone ? 'caption' : 'small'}
-          role="status"
-          color={fault && tapCount === 0 ? 'wrong' : 'textSecondary'}
-          centered
-          style={styles.words}
-        >
-          {hint()}
-        </AppText>
-        {tapCount > 0 && (
-          <Chip label={t('capture.crop.startOver')} onPress={() => place(corners)} />
-        )}
+        </View>
+        <View style={isLandscape && styles.stacked}>
+          {draft.sources.length > 1 && <PhotoStrip capture={capture} upright={isLandscape} />}
+        </View>
       </View>
-      {draft.sources.length > 1 && <PhotoStrip capture={capture} />}
     </EditorFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
+  beside: { flexDirection: 'row-reverse', paddingHorizontal: space.md },
   tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    marginBottom: space.xs,
-    paddingHorizontal: space.lg,
-  },
-  words: { flexShrink: 1 },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', minWidth: 148, rowGap: space.xs },
 });

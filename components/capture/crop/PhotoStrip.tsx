@@ -8,17 +8,17 @@ import { TouchableRow } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { showPhoto } from '@/lib/capture/steps';
 
+interface Props {
+  capture: Capture;
+  upright: boolean;
+}
+
 /** Every photo of the capture. Those that have given a saved question carry a tick. */
-export function PhotoStrip({ capture: { draft, move } }: { capture: Capture }) {
+export function PhotoStrip({ capture: { draft, move }, upright }: Props) {
   const { t } = useTranslation();
   const total = draft.sources.length;
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      style={styles.strip}
-      contentContainerStyle={styles.row}
-    >
+    <ScrollView horizontal={!upright} role="radiogroup" contentContainerStyle={styles.strip}>
       {draft.sources.map(({ path }, index) => (
         <TouchableRow
           key={path}
@@ -41,12 +41,12 @@ export function PhotoStrip({ capture: { draft, move } }: { capture: Capture }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  row: {
+  strip: {
+    alignItems: 'flex-start',
     flexGrow: 1,
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingBottom: space.md,
   },
   photo: {

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TagsField } from '@/components/capture/TagsField';
+import { CauseChips } from '@/components/review/CauseChips';
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { Field } from '@/components/ui/TextField';
 import { colors, space } from '@/constants/theme';
 import { CATEGORIES, LEVELS } from '@/lib/questions/kinds';
-import { CAUSES } from '@/lib/schedule/session';
 
 import { LineInput } from './FormInputs';
 import { ScopeInput } from './ScopeInput';
@@ -80,14 +79,7 @@ export function AnswerFields({ form }: { form: DetailsForm }) {
       <LineInput form={form} name="answer" />
       <Field label={t('details.labels.cause')}>
         <ChipRow>
-          {CAUSES.map((value) => (
-            <Chip
-              key={value}
-              label={t(`common.causes.${value}`)}
-              selected={value === cause.value}
-              onPress={() => cause.onChange(value === cause.value ? null : value)}
-            />
-          ))}
+          <CauseChips value={cause.value} onChange={cause.onChange} />
         </ChipRow>
       </Field>
       <LineInput form={form} name="note" />

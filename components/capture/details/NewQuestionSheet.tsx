@@ -67,7 +67,13 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
       closeLabel={t('common.cancel')}
       onClose={onCancel}
       footer={footer}
-      renderAside={question ? (isBeside) => <PictureField capture={capture} role="question" picture={question} large={isBeside} /> : undefined}
+      renderAside={
+        question
+          ? (isBeside) => (
+              <PictureField capture={capture} role="question" picture={question} large={isBeside} />
+            )
+          : undefined
+      }
     >
       <LineInput form={form} name="title" />
       {draft.typed && <RichInput form={form} name="text" />}

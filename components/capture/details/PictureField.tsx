@@ -32,7 +32,10 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
   const { height } = useWindowSize();
   const { parts, edits } = picture;
   const shape = stackParts(parts);
-  const box = { aspectRatio: shape.width / shape.height, maxHeight: height * (large ? 0.62 : 0.24) };
+  const box = {
+    aspectRatio: shape.width / shape.height,
+    maxHeight: height * (large ? 0.62 : 0.24),
+  };
   const flattened = useFlattenedQuery({ folder, parts });
   const original = flattened.currentData;
   const developed = useDevelopedQuery(original ? { folder, original, edits } : skipToken);
