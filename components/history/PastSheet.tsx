@@ -11,8 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowSize } from '@/hooks/useWindowSize';
-import { inkSpan } from '@/lib/ink/bounds';
-import { PAGE_MARGIN, strokesOn } from '@/lib/ink/sheet';
+import { usedQuestionHeight } from '@/lib/ink/sheet';
 import type { Stroke } from '@/lib/ink/stroke';
 import { MAX_ZOOM } from '@/lib/ink/viewport';
 import { arrangeSession } from '@/lib/review/arrange';
@@ -37,10 +36,12 @@ export function PastSheet({ question, strokes, onCheck }: Props) {
   const [measured, onLayout] = useMeasuredSize();
   const [faceHeight, onMeasure] = useFaceHeight(question);
   const { ink, isPlaying, toggle } = useReplay(strokes);
-  const marksEnd = useMemo(() => inkSpan(strokesOn('question', strokes)).bottom, [strokes]);
 
   const area = measured ?? UNMEASURED;
-  const questionHeight = Math.max(faceHeight, marksEnd + PAGE_MARGIN);
+  const questionHeight = useMemo(
+    () => usedQuestionHeight(faceHeight, strokes),
+    [faceHeight, strokes],
+  );
   const frames = useMemo(() => arrangeSession(area, questionHeight), [area, questionHeight]);
   const pages = usePageWindows({ ink, frames, questionHeight, paperGrows: false });
   const { zoom } = pages.paper.window.viewport;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Panel } from '@/components/ui/Panel';
+import { ShortList } from '@/components/ui/ShortList';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import type { Question } from '@/services/questions/read-question';
 import type { Session } from '@/services/sessions/results';
@@ -13,12 +13,9 @@ import { useSessionsQuery } from '@/store/review-api';
 
 import { SessionRow } from './SessionRow';
 
-const FIRST_ROWS = 5;
-
 export function SessionHistory({ question }: { question: Pick<Question, 'id'> }) {
   const { t } = useTranslation();
   const query = useSessionsQuery(question.id, useWhileFocused());
-  const [showsAll, setShowsAll] = useState(false);
   const comparison = `/question/${question.id}/compare`;
 
   const viewing = ({ id }: Session) => ({
@@ -40,33 +37,23 @@ export function SessionHistory({ question }: { question: Pick<Question, 'id'> })
       }
     >
       <Loaded query={query}>
-        {(sessions) => (
-          <>
-            {sessions.length === 0 && (
-              <AppText variant="small" color="textSecondary">
-                {t('history.empty')}
-              </AppText>
-            )}
-            {sessions
-              .slice(showsAll ? 0 : -FIRST_ROWS)
-              .reverse()
-              .map((session) => (
+        {(sessions) =>
+          sessions.length === 0 ? (
+            <AppText variant="small" color="textSecondary">
+              {t('history.empty')}
+            </AppText>
+          ) : (
+            <ShortList items={[...sessions].reverse()} atFirst={5}>
+              {(session) => (
                 <SessionRow
                   key={session.id}
                   session={session}
                   action={session.hasInk ? viewing(session) : undefined}
                 />
-              ))}
-            {!showsAll && sessions.length > FIRST_ROWS && (
-              <Button
-                pill
-                variant="plain"
-                label={t('history.showAll', { total: sessions.length })}
-                onPress={() => setShowsAll(true)}
-              />
-            )}
-          </>
-        )}
+              )}
+            </ShortList>
+          )
+        }
       </Loaded>
     </Panel>
   );

@@ -9,6 +9,7 @@ import { useWritingTools } from '@/components/ink/useWritingTools';
 import { colors, radius } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { Size } from '@/lib/geometry/shapes';
+import { usedQuestionHeight } from '@/lib/ink/sheet';
 import { arrangeReview } from '@/lib/review/arrange';
 import type { Question } from '@/services/questions/read-question';
 import type { Attempt } from '@/services/review/attempt';
@@ -28,12 +29,18 @@ interface Props {
 /** Places the sheet's two windows, the answer and the controls. */
 export function Desk({ area, attempt: { question, ink }, upNext, answer, children }: Props) {
   const { leftHanded } = useWritingTools();
-  const [questionHeight, onMeasure] = useFaceHeight(question);
+  const [faceHeight, onMeasure] = useFaceHeight(question);
   const [controlsSize, onControlsLayout] = useMeasuredSize();
   const [answerSize, onAnswerLayout] = useMeasuredSize();
   const controlsHeight = controlsSize?.height ?? USUAL_HEIGHTS.controls;
   const answerHeight = answer ? (answerSize?.height ?? USUAL_HEIGHTS.answer) : 0;
+  const showsAnswer = answerHeight > 0;
 
+  // The answer leaves room for what has been written under the question.
+  const questionHeight = useMemo(
+    () => (showsAnswer ? usedQuestionHeight(faceHeight, ink.strokes) : faceHeight),
+    [showsAnswer, faceHeight, ink],
+  );
   const frames = useMemo(
     () => arrangeReview({ area, questionHeight, answerHeight, controlsHeight, leftHanded }),
     [area, questionHeight, answerHeight, controlsHeight, leftHanded],

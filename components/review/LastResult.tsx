@@ -24,10 +24,15 @@ export function LastResult({ marked, actions, offersCauses }: Props) {
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <ResultMark result={result} size={24} />
-        <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.title}>
-          {t(asksWhy ? 'review.whyMissed' : 'review.previous', { title })}
-        </AppText>
+        <ResultMark result={result} />
+        <View style={styles.texts}>
+          <AppText variant="caption" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {t(asksWhy ? 'review.whyMissed' : 'review.previous')}
+          </AppText>
+        </View>
         <Button pill variant="plain" label={t('review.undoResult')} onPress={actions.undo} />
       </View>
       {asksWhy && (
@@ -44,6 +49,6 @@ export function LastResult({ marked, actions, offersCauses }: Props) {
 const styles = StyleSheet.create({
   card: { paddingLeft: space.md, borderRadius: radius.card, backgroundColor: colors.bar },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  texts: { flex: 1, paddingVertical: 6 },
   causes: { paddingBottom: space.xs },
 });

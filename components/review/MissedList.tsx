@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardPicture } from '@/components/library/CardPicture';
+import { QuestionRow } from '@/components/report/QuestionRow';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Badge } from '@/components/ui/Badge';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { Loaded } from '@/components/ui/Loaded';
 import { Panel } from '@/components/ui/Panel';
-import { TouchableRow } from '@/components/ui/Touchable';
-import { colors, radius, space } from '@/constants/theme';
-import { useDates } from '@/hooks/useDates';
+import { RESULT_ICONS } from '@/components/ui/ResultMark';
+import { ShortList } from '@/components/ui/ShortList';
+import { colors, space } from '@/constants/theme';
+import { useScopeColor } from '@/hooks/useScopeColor';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import type { Marked } from '@/lib/review/queue';
 import type { Card } from '@/services/questions/cards';
@@ -22,23 +21,16 @@ import { useCardsQuery } from '@/store/questions-api';
 import { CauseChips } from './CauseChips';
 import type { ReviewProps } from './review-props';
 
-const ROWS_AT_ONCE = 10;
+type OnCause = ReviewProps['actions']['noteCause'];
 
-interface Props {
-  missed: readonly Marked[];
-  onCause: ReviewProps['actions']['noteCause'];
-}
-
-export function MissedList({ missed, onCause }: Props) {
+export function MissedList({ missed, onCause }: { missed: readonly Marked[]; onCause: OnCause }) {
   const { t } = useTranslation();
-  const [count, setCount] = useState(ROWS_AT_ONCE);
-  const shown = missed.slice(0, count);
-  const ids = shown.map(({ questionId }) => questionId);
+  const ids = missed.map(({ questionId }) => questionId);
   const query = useCardsQuery(ids, useWhileFocused());
 
   if (missed.length === 0) {
     return (
-      <Panel>
+      <Panel style={styles.fill}>
         <EmptyState
           icon="check"
           title={t('review.summary.noneMissed')}
@@ -53,51 +45,37 @@ export function MissedList({ missed, onCause }: Props) {
         {t('review.summary.missedDetail')}
       </AppText>
       <Loaded query={query}>
-        {(cards) =>
-          shown.map((marked) => {
-            const card = cards.find(({ id }) => id === marked.questionId);
-            return (
-              card && <MissedRow key={card.id} card={card} marked={marked} onCause={onCause} />
-            );
-          })
-        }
+        {(cards) => (
+          <ShortList items={missed} atFirst={8}>
+            {(marked) => {
+              const card = cards.find(({ id }) => id === marked.questionId);
+              return (
+                card && <MissedRow key={card.id} card={card} marked={marked} onCause={onCause} />
+              );
+            }}
+          </ShortList>
+        )}
       </Loaded>
-      {missed.length > count && (
-        <Button pill label={t('review.showMore')} onPress={() => setCount(count + ROWS_AT_ONCE)} />
-      )}
     </Panel>
   );
 }
 
-function MissedRow({
-  card,
-  marked,
-  onCause,
-}: Pick<Props, 'onCause'> & { card: Card; marked: Marked }) {
+function MissedRow({ card, marked, onCause }: { card: Card; marked: Marked; onCause: OnCause }) {
   const { t } = useTranslation();
-  const dates = useDates();
+  const scopeColor = useScopeColor();
   const { result, cause, sessionId } = marked;
+  const label = t(`common.results.${result}`);
   return (
     <View style={styles.item}>
-      <TouchableRow
-        label={card.title}
-        onPress={() => router.push(`/question/${card.id}`)}
-        style={styles.row}
+      <QuestionRow
+        card={card}
+        color={scopeColor(card.scope)}
+        pictureWidth={88}
+        spoken={label}
+        onPress={() => router.navigate(`/question/${card.id}`)}
       >
-        <CardPicture card={card} style={styles.picture} />
-        <View style={styles.texts}>
-          <AppText variant="action" numberOfLines={2}>
-            {card.title}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            <AppText variant="caption" color={result}>
-              {t(`common.results.${result}`)}
-            </AppText>
-            {` · ${t('review.returns', { when: dates.relative(card.dueAt) })}`}
-          </AppText>
-        </View>
-        <Icon name="chevronRight" size={18} color="textMuted" />
-      </TouchableRow>
+        <Badge label={label} icon={RESULT_ICONS[result]} color={result} />
+      </QuestionRow>
       <ChipRow scroll>
         <CauseChips value={cause} onChange={(next) => onCause(sessionId, next)} />
       </ChipRow>
@@ -106,8 +84,6 @@ function MissedRow({
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   item: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  picture: { width: 88, height: 60, borderRadius: radius.control },
-  texts: { flex: 1, gap: 2 },
 });

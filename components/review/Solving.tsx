@@ -94,6 +94,6 @@ export function Solving({ attempt, upNext, ...review }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flex: 1, gap: space.sm, padding: space.md, paddingTop: space.sm },
+  content: { flex: 1, gap: space.sm, padding: space.lg, paddingTop: space.sm },
   desk: { flex: 1 },
 });

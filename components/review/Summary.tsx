@@ -37,7 +37,6 @@ export function Summary({ queue: { marked }, actions, isResting }: ReviewProps) 
   }
 
   const action = { pill: true, disabled: isResting, style: styles.action };
-  const column = [styles.stack, isLandscape && styles.column];
   return (
     <Screen
       header={
@@ -54,11 +53,11 @@ export function Summary({ queue: { marked }, actions, isResting }: ReviewProps) 
       }
     >
       <View style={[styles.stack, isLandscape && styles.columns]}>
-        <View style={column}>
+        <View style={[styles.stack, isLandscape && styles.narrow]}>
           <Tally marked={marked} />
           <GrowingTree gained={marked.length} />
         </View>
-        <View style={column}>
+        <View style={isLandscape && styles.wide}>
           <MissedList missed={marked.filter(isMiss)} onCause={actions.noteCause} />
         </View>
       </View>
@@ -100,8 +99,9 @@ function Tally({ marked }: { marked: readonly Marked[] }) {
 
 const styles = StyleSheet.create({
   stack: { gap: space.lg },
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  column: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  narrow: { flex: 5 },
+  wide: { flex: 6 },
   action: { minWidth: 156 },
   counts: { flexDirection: 'row' },
   count: { flex: 1, alignItems: 'center' },

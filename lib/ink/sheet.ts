@@ -1,5 +1,6 @@
 import type { Rect, Size } from '@/lib/geometry/shapes';
 
+import { inkSpan } from './bounds';
 import type { Stroke } from './stroke';
 
 export const PAGES = ['question', 'paper'] as const;
@@ -29,3 +30,7 @@ export function photoRect(photo: Size): Rect {
 }
 
 export const photoPageHeight = (photo: Size): number => photoRect(photo).height + 2 * PAGE_MARGIN;
+
+/** How far down the question page is used, by what is printed on it or by ink. */
+export const usedQuestionHeight = (printHeight: number, strokes: readonly Stroke[]): number =>
+  Math.max(printHeight, inkSpan(strokesOn('question', strokes)).bottom + PAGE_MARGIN);

@@ -8,6 +8,7 @@ import {
   photoPageHeight,
   photoRect,
   strokesOn,
+  usedQuestionHeight,
 } from '@/lib/ink/sheet';
 import type { Stroke } from '@/lib/ink/stroke';
 import type { AppContext } from '@/services/context';
@@ -38,7 +39,7 @@ export async function drawWorking(
   const photo = marks.length > 0 ? question.photo : null;
   const photoBytes = photo && (await app.files.read(app.notebook.imagePath(photo.file)));
 
-  const questionHeight = Math.max(inkSpan(marks).bottom, photo ? photoPageHeight(photo) : 0);
+  const questionHeight = usedQuestionHeight(photo ? photoPageHeight(photo) : 0, marks);
   const { top, bottom } = inkSpan(working);
   const height = questionHeight + bottom - top + 2 * PAGE_MARGIN;
   const scale = Math.min(PIXELS_PER_UNIT, MOST_PIXELS_DOWN / height);
