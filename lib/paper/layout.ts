@@ -8,3 +8,12 @@ export const paperLayoutSchema = z.object({
 });
 
 export type PaperLayout = z.infer<typeof paperLayoutSchema>;
+
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
+
+export const defaultLayout = (region?: string | null): PaperLayout => ({
+  pageSize: LETTER_REGIONS.includes(region ?? '') ? 'letter' : 'a4',
+  columns: 1,
+  answerSpace: 'medium',
+  withAnswers: false,
+});

@@ -1,0 +1,5 @@
+import { PaperList } from '@/components/paper/PaperList';
+
+export default function PapersRoute() {
+  return <PaperList />;
+}

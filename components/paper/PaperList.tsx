@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { space } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { QUICK_PICKS } from '@/services/papers/picks';
+import { usePapersQuery } from '@/store/papers-api';
+
+import { PaperRow } from './PaperRow';
+
+const PICK_ICONS = { chronic: 'chronic', weak: 'tag' } as const;
+
+function WaysToStart() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.ways}>
+      <Button
+        variant="primary"
+        icon="add"
+        label={t('paper.list.new')}
+        onPress={() => router.navigate('/papers/new')}
+      />
+      <SettingsCard>
+        {QUICK_PICKS.map((from) => (
+          <ListRow
+            key={from}
+            icon={PICK_ICONS[from]}
+            label={t(`paper.quick.${from}.label`)}
+            detail={t(`paper.quick.${from}.detail`)}
+            onPress={() => router.navigate({ pathname: '/papers/new', params: { from } })}
+          />
+        ))}
+      </SettingsCard>
+    </View>
+  );
+}
+
+export function PaperList() {
+  const { t } = useTranslation();
+  const { isLandscape, isPhone } = useWindowSize();
+  const paddingBottom = useBottomClearance(false);
+  const query = usePapersQuery(undefined, useWhileFocused());
+  const isWide = isLandscape && !isPhone;
+
+  return (
+    <Screen
+      scroll="none"
+      header={<ScreenHeader title={t('paper.list.title')} />}
+      style={styles.columns}
+    >
+      {isWide && (
+        <View style={styles.side}>
+          <WaysToStart />
+        </View>
+      )}
+      <View style={styles.list}>
+        <Loaded query={query}>
+          {(papers) => (
+            <FlashList
+              data={papers}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <PaperRow paper={item} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={{ paddingBottom }}
+              ListHeaderComponent={isWide ? null : WaysToStart}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="paper"
+                  title={t('paper.list.empty')}
+                  message={t('paper.list.about')}
+                />
+              }
+            />
+          )}
+        </Loaded>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.xl },
+  side: { width: 380 },
+  list: { flex: 1 },
+  ways: { gap: space.md, paddingBottom: space.xl },
+});
