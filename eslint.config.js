@@ -8,6 +8,7 @@ const layers = ['app', 'components', 'hooks', 'store', 'services', 'lib'];
 const product = [
   'index.ts',
   'start-app.tsx',
+  'routes.ts',
   ...[...layers, 'constants', 'i18n'].map((folder) => `${folder}/**`),
 ];
 const tests = ['**/*.test.*'];

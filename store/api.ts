@@ -1,4 +1,9 @@
-import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  fakeBaseQuery,
+  type BaseQueryApi,
+  type QueryReturnValue,
+} from '@reduxjs/toolkit/query/react';
 
 import type { Problem } from '@/lib/errors/app-error';
 import { describeError } from '@/lib/errors/describe-error';
@@ -16,13 +21,17 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+type QueryFn<Data, Arg> = (
+  arg: Arg,
+  api: BaseQueryApi,
+) => Promise<QueryReturnValue<Data, Failure, undefined>>;
+
 /** Turns a service function into an endpoint's `queryFn`. */
 export const run =
-  <Data, Arg = void>(service: (app: AppContext, arg: Arg, signal: AbortSignal) => Promise<Data>) =>
-  async (
-    arg: Arg,
-    { extra, signal }: BaseQueryApi,
-  ): Promise<{ data: Data } | { error: Failure }> => {
+  <Data, Arg = void>(
+    service: (app: AppContext, arg: Arg, signal: AbortSignal) => Promise<Data>,
+  ): QueryFn<NoInfer<Data>, NoInfer<Arg>> =>
+  async (arg, { extra, signal }) => {
     try {
       // RTK Query takes `undefined` for "no result".
       return { data: ((await service(extra as AppContext, arg, signal)) ?? null) as Data };
