@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { LibraryScreen as default } from '@/components/library/LibraryScreen';
