@@ -128,6 +128,19 @@ CREATE TABLE `tags` (
 	`name` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `report_counts` (
+	`tag_key` text NOT NULL,
+	`day` text NOT NULL,
+	`total` integer NOT NULL,
+	`wrong` integer NOT NULL,
+	`concept` integer NOT NULL,
+	`calculation` integer NOT NULL,
+	`misread` integer NOT NULL,
+	`time` integer NOT NULL,
+	`guessed` integer NOT NULL,
+	PRIMARY KEY(`tag_key`, `day`)
+);
+--> statement-breakpoint
 CREATE TABLE `session_ink` (
 	`session_id` text PRIMARY KEY NOT NULL,
 	`strokes` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // f9ab48f8d510
+  // 2edf8dd0b64d
