@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
-import * as Linking from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 
 import type { SharedFile, ShareInbox } from './share-inbox';
 import { isShareLink } from './share-link';
@@ -28,8 +28,8 @@ export const deviceShares: ShareInbox = {
       try {
         await ShareIntentModule?.getShareIntent(link);
       } catch {
-        // Android throws for a sender that cannot describe its own file.
-        await receive([]);
+        // Android throws for a sender that cannot describe its own file, and would throw again.
+        await deliver({});
       }
     }
 
@@ -42,7 +42,7 @@ export const deviceShares: ShareInbox = {
         ? Linking.addEventListener('url', ({ url }) => void collectOnIos(url))
         : AppState.addEventListener('change', (state) => state === 'active' && void collect('')),
     ];
-    void (isIos ? collectOnIos(Linking.getLinkingURL()) : collect(''));
+    void (isIos ? collectOnIos(getLinkingURL()) : collect(''));
     return () => subscriptions.forEach((subscription) => subscription?.remove());
   },
 
