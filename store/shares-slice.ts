@@ -10,7 +10,7 @@ import { rootReducer, type AppThunk } from './store';
 interface Share {
   /** Null when it held no image, or the image could not be copied. */
   photo: string | null;
-  problem?: Problem;
+  error?: { problem: Problem };
 }
 
 /** The shares received, by id. They live only in memory, so no restart or link replays one. */
@@ -33,7 +33,7 @@ export const receiveShare =
   async (dispatch, _, app) => {
     const share = await keepSharedPhoto(app, files).then(
       (photo) => ({ photo }),
-      (error) => ({ photo: null, problem: describeError(error) }),
+      (error) => ({ photo: null, error: { problem: describeError(error) } }),
     );
     const id = app.newId();
     dispatch(sharesSlice.actions.received({ id, share }));
