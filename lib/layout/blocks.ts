@@ -1,45 +1,19 @@
-import { boxAround, centreY, growToHold, heightOf, isCentredIn, widthOf, type Box } from './box';
+import { splitAtGaps } from './bands';
+import { boxAround, centreY, heightOf, isCentredIn, widthOf, type Box } from './box';
 import { findLines, isSentence } from './lines';
 import { isSpeck } from './marks';
 import type { Page } from './page';
-import { findRows, type Row } from './rows';
+import { findRows } from './rows';
 import { findStarts } from './starts';
+import { shareOf } from './statistics';
 
 /** A question, a passage, or what runs over from the column before. */
 export interface Block extends Box {
-  /** Absent when the block does not open as a question does. */
-  start?: Row;
+  /** What marks it as a question: a number, or only the blank above. Absent if nothing does. */
+  opening?: 'number' | 'blank';
 }
 
-/** Marks with no blank line between them. */
-interface Band extends Box {
-  /** The widths of its marks, added up. */
-  bulk: number;
-}
-
-const WIDEST_INNER_GAP = 3.8;
 const PADDING = 0.7;
-
-function findBands(marks: readonly Box[], unit: number): Band[] {
-  const bands: Band[] = [];
-  let band: Band | undefined;
-  for (const mark of [...marks].sort((a, b) => a.top - b.top)) {
-    if (band && mark.top - band.bottom <= 1.3 * unit) growToHold(band, mark);
-    else bands.push((band = { ...boxAround([mark]), bulk: 0 }));
-    band.bulk += widthOf(mark);
-  }
-  return bands;
-}
-
-/** Parts marks at every tall blank, and drops the blots and creases above and below each part. */
-function splitAtGaps(marks: readonly Box[], unit: number): Box[] {
-  const parts: Band[][] = [];
-  findBands(marks, unit).forEach((band, i, bands) => {
-    if (i === 0 || band.top - bands[i - 1]!.bottom > WIDEST_INNER_GAP * unit) parts.push([]);
-    if (Math.min(band.bulk, widthOf(band)) >= 2.5 * unit) parts[parts.length - 1]!.push(band);
-  });
-  return parts.filter((bands) => bands.length > 0).map(boxAround);
-}
 
 /** What belongs to a column: not its divider, nor what lies on the desk beside the page. */
 function readColumn(column: Box, page: Page) {
@@ -53,8 +27,13 @@ function readColumn(column: Box, page: Page) {
   const allLines = findLines(inside, unit);
   const sentences = allLines.filter((line) => isSentence(line, unit));
   const text = boxAround(sentences);
-  const left = Math.max(column.left + 0.1 * unit, text.left - 4 * unit);
-  const right = column.right < Infinity ? column.right + 0.5 * unit : text.right + 12 * unit;
+  const left = Math.max(
+    column.left + 0.1 * unit,
+    text.left - (sentences.length > 3 ? 4 : 12) * unit,
+  );
+  // Choices and figures may reach well beyond short sentences, but hardly beyond full ones.
+  const overhang = Math.max(4, 42 - widthOf(text) / unit);
+  const right = column.right < Infinity ? column.right + 0.5 * unit : text.right + overhang * unit;
   const marks = inside.filter((mark) => mark.left >= left && mark.right <= right);
   const lines = allLines.filter((line) => line.right > left && line.left < right);
   return {
@@ -81,14 +60,15 @@ export function* findBlocks(column: Box, page: Page): Generator<void, Block[]> {
   const { unit } = page;
   const { marks, rows, sentences } = readColumn(column, page);
   yield;
-  const { questions, headings } = findStarts(rows, unit);
+  const { questions, headings, areOutdented } = findStarts(rows, unit);
   const cuts = rows.filter((row) => questions.includes(row) || headings.includes(row));
   // Without a divider to mark off the page's head, a few lines may be its title.
   const fewestSentences = column.top > -Infinity ? 3 : 6;
   const printedRowsIn = (part: Box) =>
     rows.filter((row) => row.isPrinted && isCentredIn(part, row));
+  const isMostlyPrint = (part: Box) => printedRowsIn(part).length >= heightOf(part) / (6 * unit);
   const isPassage = (part: Box) =>
-    printedRowsIn(part).length >= heightOf(part) / (6 * unit) &&
+    isMostlyPrint(part) &&
     sentences.filter((line) => isCentredIn(part, line)).length >= fewestSentences;
 
   const blocks = [undefined, ...cuts].flatMap((start, i): Block[] => {
@@ -102,17 +82,22 @@ export function* findBlocks(column: Box, page: Page): Generator<void, Block[]> {
         centreY(mark) >= from &&
         centreY(mark) < to,
     );
-    const parts = splitAtGaps(between, unit);
+    const parts = splitAtGaps(between, rows, unit);
     const [stem, next] = parts;
     if (!start || !stem || !questions.includes(start)) return parts.filter(isPassage);
     // A bare stem goes on after a blank that holds a faint figure, or room to work in.
     const goesOn =
       next &&
-      heightOf(stem) < 5 * unit &&
+      printedRowsIn(stem).length <= 3 &&
       next.top - stem.bottom < 10 * unit &&
+      isMostlyPrint(next) &&
       printedRowsIn(next).some((row) => widthOf(row) > 15 * unit);
     const question = boxAround(parts.splice(0, goesOn ? 2 : 1));
-    return [{ ...question, start }, ...parts.filter(isPassage)];
+    const opening = areOutdented || start.isNumbered ? 'number' : 'blank';
+    return [{ ...question, opening }, ...parts.filter(isPassage)];
   });
-  return pad(blocks, unit);
+  // Where much of the print is left out, the layout was not understood.
+  const printed = rows.filter((row) => row.isPrinted && widthOf(row) > 10 * unit);
+  const leftOut = shareOf(printed, (row) => !blocks.some((block) => isCentredIn(block, row)));
+  return leftOut > (printed.length > 12 ? 0.4 : 0.7) ? [] : pad(blocks, unit);
 }

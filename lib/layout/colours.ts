@@ -18,3 +18,15 @@ export function noteColours(marks: readonly Mark[], { width, data }: Bitmap): vo
   // A page that is nearly all in colour was printed so.
   if (coloured.length < 0.7 * marks.length) for (const mark of coloured) mark.isColoured = true;
 }
+
+/** Leaves out the marks on a much darker ground than most: a keyboard or the grain of a desk. */
+export function onPaper(marks: readonly Mark[], { width, height, data }: Bitmap): Mark[] {
+  const levelAt = (x: number, y: number) => data[(y * width + x) * 4 + 1]!;
+  const ground = ({ left, top, right, bottom }: Mark) =>
+    Math.max(
+      levelAt(left, Math.max(0, top - 2)),
+      levelAt(right - 1, Math.min(height - 1, bottom + 1)),
+    );
+  const darkest = 0.42 * median(thinOut(marks, 200).map(ground));
+  return marks.filter((mark) => ground(mark) >= darkest);
+}

@@ -1,14 +1,19 @@
 import { boxAround, centreX, heightOf, isCentredIn, type Box } from './box';
 import type { Line } from './lines';
+import type { Page } from './page';
+import { shareOf } from './statistics';
 
-const NARROWEST_COLUMN = 14;
+export const NARROWEST_COLUMN = 14;
 
-/** A long rule with sentences on both sides and next to none across it. */
+/** A long rule with sentences on both sides and few across it. */
 function findDivider(sentences: readonly Line[], rules: readonly Box[], unit: number) {
   const text = boxAround(sentences);
   const dividers = rules.filter((rule) => {
     const room = Math.min(rule.left - text.left, text.right - rule.left);
-    return room >= NARROWEST_COLUMN * unit && heightOf(rule) >= 0.5 * heightOf(text);
+    const crossing = shareOf(sentences, (line) => line.left < rule.left && line.right > rule.left);
+    return (
+      crossing < 0.25 && room >= NARROWEST_COLUMN * unit && heightOf(rule) >= 0.5 * heightOf(text)
+    );
   });
   const longest = dividers.sort((a, b) => heightOf(b) - heightOf(a))[0];
   if (!longest) return undefined;
@@ -38,23 +43,31 @@ function findGutter(sentences: readonly Line[], unit: number): number | undefine
   return best && Math.max(best.from, Math.min((best.from + best.to) / 2, best.to - 2 * unit));
 }
 
-/** Cuts an area into columns, from left to right. A divider also marks off header and footer. */
-export function findColumns(
-  area: Box,
-  allSentences: readonly Line[],
-  rules: readonly Box[],
-  unit: number,
-): Box[] {
-  const sentences = allSentences.filter((line) => isCentredIn(area, line));
+/** A divider runs beside the questions only, so it also marks off the page's head and foot. */
+export function bodyBeside(divider: Box | undefined, area: Box, { sentences, unit }: Page): Box {
+  if (!divider) return area;
+  // More text than a head or a foot has means that the rest of the divider is too faint to see.
+  const isMargin = (beyond: (line: Line) => boolean) => sentences.filter(beyond).length <= 6;
+  return {
+    ...area,
+    top: isMargin((line) => line.bottom < divider.top) ? divider.top + 0.2 * unit : area.top,
+    bottom: isMargin((line) => line.top > divider.bottom)
+      ? divider.bottom + 0.3 * unit
+      : area.bottom,
+  };
+}
+
+/** Cuts an area into columns, from left to right. */
+export function findColumns(area: Box, page: Page): Box[] {
+  const { rules, unit } = page;
+  const sentences = page.sentences.filter((line) => isCentredIn(area, line));
   if (sentences.length === 0) return [];
   const divider = findDivider(sentences, rules, unit);
   const cut = divider?.left ?? findGutter(sentences, unit);
   if (cut === undefined) return [area];
-  const body = divider
-    ? { ...area, top: divider.top + 0.2 * unit, bottom: divider.bottom + 0.3 * unit }
-    : area;
+  const body = bodyBeside(divider, area, page);
   return [
     { ...body, right: cut },
     { ...body, left: cut },
-  ].flatMap((side) => findColumns(side, sentences, rules, unit));
+  ].flatMap((side) => findColumns(side, page));
 }

@@ -1,4 +1,5 @@
 import type { Bitmap } from './bitmap';
+import { median } from './statistics';
 
 /** Neighbouring ink pixels in one row, from `from` up to but not including `to`. */
 export interface Run {
@@ -7,11 +8,19 @@ export interface Run {
   to: number;
 }
 
+interface Cells {
+  columns: number;
+  brightest: Uint8Array;
+  darkest: Uint8Array;
+}
+
 const CELL = 8;
 const ROWS_PER_SLICE = 20 * CELL;
 
-/** The brightest and the darkest level in each cell, from half of its pixels. */
-function measureCells({ width, height, data }: Bitmap, columns: number, rows: number) {
+/** The brightest and the darkest level in each cell, from a quarter of its pixels. */
+function measureCells({ width, height, data }: Bitmap): Cells {
+  const columns = Math.ceil(width / CELL);
+  const rows = Math.ceil(height / CELL);
   const brightest = new Uint8Array(columns * rows);
   const darkest = new Uint8Array(columns * rows);
   for (let cell = 0; cell < brightest.length; cell++) {
@@ -31,7 +40,7 @@ function measureCells({ width, height, data }: Bitmap, columns: number, rows: nu
     brightest[cell] = high;
     darkest[cell] = low;
   }
-  return { brightest, darkest };
+  return { columns, brightest, darkest };
 }
 
 /** The lowest value among each cell and its eight neighbours. */
@@ -46,14 +55,33 @@ function lowestNearby(cells: Uint8Array, columns: number): Uint8Array {
 }
 
 /** The level in each cell below which a pixel is ink. */
-function inkThresholds(bitmap: Bitmap, columns: number): Uint8Array {
-  const { brightest, darkest } = measureCells(bitmap, columns, Math.ceil(bitmap.height / CELL));
+function inkThresholds({ columns, brightest, darkest }: Cells): Uint8Array {
   // Taking the dimmest paper nearby keeps the edges of shadows and of the sheet from being ink.
   const paper = lowestNearby(brightest, columns);
   const ink = lowestNearby(darkest, columns);
   return paper.map((level, i) =>
     Math.max(0, level - Math.max(14, 0.11 * level, 0.3 * (level - ink[i]!))),
   );
+}
+
+/** A dark-mode screenshot: one dark level fills the blanks and also lies behind the writing. */
+function isLightOnDark({ brightest, darkest }: Cells): boolean {
+  const ground = median(darkest);
+  if (ground > 90) return false;
+  let blank = 0;
+  let balance = 0;
+  darkest.forEach((level, i) => {
+    const isGround = Math.abs(level - ground) <= 8;
+    if (brightest[i]! - level > 50) balance += isGround ? 1 : -1;
+    else if (isGround) blank++;
+  });
+  return balance > 0 && blank > darkest.length / 4;
+}
+
+function inverted(bitmap: Bitmap): Bitmap {
+  const data = bitmap.data.slice();
+  for (let i = 0; i < data.length; i += 4) data[i] = 255 - data[i]!;
+  return { ...bitmap, data };
 }
 
 function scanRow({ width, data }: Bitmap, y: number, thresholds: Uint8Array, runs: Run[]) {
@@ -76,8 +104,11 @@ function scanRow({ width, data }: Bitmap, y: number, thresholds: Uint8Array, run
  * Finds what is darker than the paper around it, in reading order. Only the red channel is read:
  * it is the cheapest grey, and a marker's red circles and ticks barely show in it.
  */
-export function* findInk(bitmap: Bitmap): Generator<void, Run[]> {
-  const thresholds = inkThresholds(bitmap, Math.ceil(bitmap.width / CELL));
+export function* findInk(picture: Bitmap): Generator<void, Run[]> {
+  const cells = measureCells(picture);
+  yield;
+  const bitmap = isLightOnDark(cells) ? inverted(picture) : picture;
+  const thresholds = inkThresholds(bitmap === picture ? cells : measureCells(bitmap));
   const runs: Run[] = [];
   for (let y = 0; y < bitmap.height; y++) {
     if (y % ROWS_PER_SLICE === 0) yield;

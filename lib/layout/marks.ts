@@ -6,6 +6,8 @@ import { quantile } from './statistics';
 export interface Mark extends Box {
   runs: Run[];
   isColoured: boolean;
+  /** By the picture's left or right side. */
+  isCutOff: boolean;
 }
 
 /** For each run, an earlier run of the same mark, or itself if it is the mark's first. */
@@ -34,7 +36,15 @@ function gatherMarks(runs: readonly Run[], links: Int32Array): Mark[] {
     const run = runs[i]!;
     let mark = markOfRun[links[i]!];
     if (!mark) {
-      mark = { left: run.from, top: run.y, right: run.to, bottom: 0, runs: [], isColoured: false };
+      mark = {
+        left: run.from,
+        top: run.y,
+        right: run.to,
+        bottom: 0,
+        runs: [],
+        isColoured: false,
+        isCutOff: false,
+      };
       marks.push(mark);
     }
     markOfRun.push(mark);

@@ -1,10 +1,11 @@
 import type { Bitmap } from './bitmap';
-import { heightOf, widthOf } from './box';
-import { noteColours } from './colours';
+import { heightOf, widthOf, type Box } from './box';
+import { noteColours, onPaper } from './colours';
 import { findInk } from './ink';
 import { findLines, isSentence, wobbleOf, type Line } from './lines';
 import { findMarks, isLettering, measureUnit, type Mark } from './marks';
 import { straighten, tiltedBy, type Perspective } from './perspective';
+import { findRules } from './rules';
 import { quantile } from './statistics';
 import { findTilt, fitColumns, fitRows } from './tilt';
 
@@ -15,6 +16,10 @@ export interface Page {
   unit: number;
   marks: Mark[];
   sentences: Line[];
+  /** Long vertical lines. */
+  rules: Box[];
+  /** Roughly where the picture ends. */
+  outline: Box;
   /** How uneven its print is, in pixels. */
   wobble: number;
 }
@@ -46,6 +51,7 @@ export function* readPage(bitmap: Bitmap): Generator<void, Page | null> {
   const photoMarks = yield* findMarks(runs);
   if (photoMarks.length > MOST_MARKS) return null;
   yield;
+  for (const mark of photoMarks) mark.isCutOff = mark.left === 0 || mark.right === bitmap.width;
   noteColours(photoMarks, bitmap);
   const roughUnit = measureUnit(photoMarks);
   if (roughUnit === 0) return null;
@@ -64,11 +70,14 @@ export function* readPage(bitmap: Bitmap): Generator<void, Page | null> {
   const view = { centre, rows, columns: yield* fitColumns(runs, { centre, rows }, unit) };
   yield;
 
-  const marks = photoMarks
+  const marks = onPaper(photoMarks, bitmap)
     .filter((mark) => !isClutter(mark, bitmap, unit))
     .map((mark) => straighten(view, mark, unit));
   yield;
   const sentences = findSentences(marks, unit);
   const wobbles = sentences.map((line) => wobbleOf(line.marks));
-  return { view, unit, marks, sentences, wobble: quantile(wobbles, 0.3) };
+  yield;
+  const rules = findRules(photoMarks, view, unit, Math.min(20 * unit, bitmap.height / 2));
+  const outline = { left: -centre.x, top: -centre.y, right: centre.x, bottom: centre.y };
+  return { view, unit, marks, sentences, rules, outline, wobble: quantile(wobbles, 0.3) };
 }

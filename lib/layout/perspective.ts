@@ -49,7 +49,7 @@ export const quadInPhoto = (view: Perspective, { left, top, right, bottom }: Box
 
 /** The mark with its box in page coordinates. */
 export function straighten(view: Perspective, mark: Mark, unit: number): Mark {
-  const { runs, isColoured } = mark;
+  const { runs, isColoured, isCutOff } = mark;
   const halfWidth = (mark.right - mark.left) / 2;
   const halfHeight = (mark.bottom - mark.top) / 2;
   // Tilt hardly changes the size of a single letter, so moving its centre is enough.
@@ -63,6 +63,7 @@ export function straighten(view: Perspective, mark: Mark, unit: number): Mark {
       bottom: y + halfHeight,
       runs,
       isColoured,
+      isCutOff,
     };
   }
   const box = {
@@ -72,6 +73,7 @@ export function straighten(view: Perspective, mark: Mark, unit: number): Mark {
     bottom: -Infinity,
     runs,
     isColoured,
+    isCutOff,
   };
   for (const run of runs) {
     const reach = (run.to - run.from) / 2;

@@ -15,19 +15,24 @@ export interface Row extends Box {
   isPrinted: boolean;
 }
 
-function joinLines(lines: readonly Line[], unit: number): Line[][] {
+function joinLines(lines: readonly Line[], marks: readonly Mark[], unit: number): Line[][] {
   const rows: Line[][] = [];
+  // A lone blot in the margin must not pass for the number of the row beside it.
+  const isStray = (line: Line) =>
+    widthOf(line) < 1.2 * unit &&
+    !marks.some(
+      (mark) =>
+        mark.left > line.right &&
+        mark.left < line.right + 3.5 * unit &&
+        mark.top < line.bottom &&
+        mark.bottom > line.top &&
+        !isSpeck(mark, unit),
+    );
   for (const line of lines) {
     const level = centreY(line.marks[0]!);
-    const row = rows.find((parts) => {
-      const last = parts[parts.length - 1]!;
-      if (Math.abs(last.level - level) >= 0.6 * unit) return false;
-      const isStray =
-        last.right - parts[0]!.left < 1.2 * unit && line.left - last.right > 2.8 * unit;
-      return !isStray;
-    });
+    const row = rows.find((parts) => Math.abs(parts[parts.length - 1]!.level - level) < 0.6 * unit);
     if (row) row.push(line);
-    else rows.push([line]);
+    else if (!isStray(line)) rows.push([line]);
   }
   return rows;
 }
@@ -53,12 +58,17 @@ export function findRows(lines: readonly Line[], marks: readonly Mark[], page: P
       const mark = byLeft[i]!;
       if (mark.bottom > level + unit) continue;
       if (mark.top < level - unit) {
+        // The top of a fraction belongs to the row itself.
+        if (mark.left > left + unit && mark.top > level - 1.7 * unit) continue;
         if (mark.bottom > above && mark.bottom < level && !isSpeck(mark, unit)) above = mark.bottom;
       } else if (mark.left >= left && mark.left < left + 3 * unit) opening.push(mark);
     }
 
     const beside = tall.filter((mark) => mark.top < level - unit && mark.bottom > level);
     const isNumbered = heightOf(first) > 0.55 * unit && opensWithNumber(opening, first);
+    // Fractions and powers make print uneven too, so a numbered row gets more slack.
+    const isEven = (some: Mark[]) =>
+      wobbleOf(some) <= page.wobble + (isNumbered ? 0.6 : 0.3) * unit;
     return {
       left,
       top,
@@ -67,12 +77,11 @@ export function findRows(lines: readonly Line[], marks: readonly Mark[], page: P
       gap: (top - above) / unit,
       isBoxed: beside.some((mark) => mark.left < left) && beside.some((mark) => mark.right > right),
       isNumbered,
-      // Fractions and powers make print uneven too, so a numbered row gets more slack.
-      isPrinted: wobbleOf(words) <= page.wobble + (isNumbered ? 0.6 : 0.35) * unit,
+      isPrinted: isEven(words) || parts.some((part) => part.marks.length > 3 && isEven(part.marks)),
     };
   }
 
-  return joinLines(lines, unit)
+  return joinLines(lines, marks, unit)
     .filter((parts) => sum(parts.map(widthOf)) >= 3 * unit)
     .filter((parts) => !isInPen(parts.flatMap((part) => part.marks)))
     .map(describe)

@@ -3,7 +3,6 @@ import type { Mark } from './marks';
 import { toPage, type Perspective } from './perspective';
 
 const LANE = 2;
-const SHORTEST_RULE = 20;
 const WIDEST_BREAK = 2;
 
 /** The page heights at which each narrow vertical lane holds a thin upright stroke. */
@@ -26,17 +25,22 @@ function strokesByLane(marks: readonly Mark[], view: Perspective, unit: number) 
 }
 
 /** Long vertical lines, even faint ones that come in pieces. One line may be listed twice. */
-export function findRules(marks: readonly Mark[], view: Perspective, unit: number): Box[] {
+export function findRules(
+  marks: readonly Mark[],
+  view: Perspective,
+  unit: number,
+  shortest: number,
+): Box[] {
   const rules: Box[] = [];
   for (const [lane, strokes] of strokesByLane(marks, view, unit)) {
-    if (strokes.length < 0.7 * SHORTEST_RULE * unit) continue;
+    if (strokes.length < 0.7 * shortest) continue;
     const heights = new Float64Array(strokes).sort();
     let first = 0;
     for (let i = 1; i <= heights.length; i++) {
       const bottom = heights[i - 1]!;
       if (i < heights.length && heights[i]! - bottom <= WIDEST_BREAK * unit) continue;
       const top = heights[first]!;
-      if (bottom - top >= SHORTEST_RULE * unit && i - first >= 0.7 * (bottom - top)) {
+      if (bottom - top >= shortest && i - first >= 0.7 * (bottom - top)) {
         rules.push({ left: lane * LANE, right: lane * LANE, top, bottom });
       }
       first = i;

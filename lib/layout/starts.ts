@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/geometry/shapes';
+
 import { widthOf } from './box';
 import type { Row } from './rows';
 import { quantile, shareOf } from './statistics';
@@ -7,17 +9,18 @@ const HANGING_INDENT = 0.6;
 /** In pixels: smaller print often loses the dot after a number. */
 const LEGIBLE_UNIT = 13;
 
-/** The leftmost of the rows, unless those are section headings with numbered rows further in. */
+/** The leftmost of the rows, unless those are section headings with the questions further in. */
 function findMargin(anchors: readonly Row[], rows: readonly Row[], unit: number): number {
   const rowsAt = (x: number) => rows.filter((row) => Math.abs(row.left - x) < SAME_MARGIN * unit);
   const numbersAt = (x: number) => rowsAt(x).filter((row) => row.isNumbered).length;
   const lefts = anchors.map((row) => row.left).sort((a, b) => a - b);
   const outermost = lefts[0] ?? Infinity;
   if (numbersAt(outermost) > 0) return outermost;
-  const numbered = lefts.find(
-    (x) => x < outermost + 4 * unit && numbersAt(x) >= Math.max(2, 0.35 * rowsAt(x).length),
-  );
-  return numbered ?? outermost;
+  const holdsQuestions = (x: number) =>
+    numbersAt(x) >= Math.max(2, 0.35 * rowsAt(x).length) ||
+    (rowsAt(x).length > 2 * rowsAt(outermost).length &&
+      shareOf(rowsAt(x), (row) => row.gap > 5) > 0.6);
+  return lefts.find((x) => x < outermost + 4 * unit && holdsQuestions(x)) ?? outermost;
 }
 
 /** The rows on the margin, which is followed from row to row where the page bends. */
@@ -36,16 +39,19 @@ export interface Starts {
   questions: Row[];
   /** Rows that end the question above and belong to none. */
   headings: Row[];
+  /** Whether the questions stand out to the left of their text. */
+  areOutdented: boolean;
 }
 
 /** A question starts on the margin, after a blank, with a number, or above an indented row. */
 export function findStarts(allRows: readonly Row[], unit: number): Starts {
   const rows = allRows.filter((row) => !row.isBoxed && row.isPrinted);
   const gaps = rows.map((row) => row.gap);
-  const usualGap = Math.min(1.6, quantile(gaps, 0.35));
+  const usualGap = clamp(quantile(gaps, 0.25), 0.55, 1.6);
   const isSetOff = (row: Row) => row.gap >= usualGap + 0.5;
-  const hangs = (row: Row) =>
-    (allRows[allRows.indexOf(row) + 1]?.left ?? row.left) - row.left >= HANGING_INDENT * unit;
+  const nextTo = (row: Row) => allRows[allRows.indexOf(row) + 1] ?? row;
+  const hang = (row: Row) => (nextTo(row).left - row.left) / unit;
+  const hangs = (row: Row) => hang(row) >= HANGING_INDENT;
 
   const anchors = rows.filter((row) => isSetOff(row) || (row.isNumbered && hangs(row)));
   const margin = findMargin(anchors, rows, unit);
@@ -54,17 +60,28 @@ export function findStarts(allRows: readonly Row[], unit: number): Starts {
   const flush = followMargin(rows, margin, unit);
 
   if (flush.length < 0.4 * rows.length || shareOf(flush, hangs) > 0.6) {
-    const outdented = rows.filter((row) =>
-      row.isNumbered && hangs(row) && isSetOff(row)
-        ? Math.abs(indent(row)) < 2 * SAME_MARGIN
-        : Math.abs(indent(row)) < SAME_MARGIN,
+    // A row with every sign of a start may be a little off the margin of a creased page.
+    const isPlain = (row: Row) =>
+      isSetOff(row) && hang(row) >= (row.isNumbered ? HANGING_INDENT : 1.6);
+    const outdented = rows.filter(
+      (row) => Math.abs(indent(row)) < (isPlain(row) ? 0.8 : SAME_MARGIN),
     );
     // Where blanks part the questions, an outdented row without one is only a ticked choice.
     const isSpaced = shareOf(outdented.slice(1), isSetOff) >= 0.3 || outdented.length < 3;
     const questions = outdented.filter(
       (row) => isSetOff(row) || (hangs(row) && (!isSpaced || (row.isNumbered && row.gap > 0.9))),
     );
-    return { questions, headings };
+    // One bare row straight above a question is the title of its section.
+    const isTitle = (row: Row) =>
+      !row.isNumbered &&
+      nextTo(row) !== row &&
+      nextTo(row).gap < 2.5 &&
+      questions.includes(nextTo(row));
+    return {
+      questions: questions.filter((row) => !isTitle(row)),
+      headings: [...headings, ...outdented.filter((row) => isTitle(row) && row.gap > 0.9)],
+      areOutdented: true,
+    };
   }
 
   // Nothing is indented, so only numbers and blanks tell a question from a paragraph.
@@ -73,5 +90,5 @@ export function findStarts(allRows: readonly Row[], unit: number): Starts {
   const questions = flush.filter((row) =>
     row.isNumbered ? isSetOff(row) || widthOf(row) > widest / 2 : isSetOff(row) && !trustsNumbers,
   );
-  return { questions, headings };
+  return { questions, headings, areOutdented: false };
 }

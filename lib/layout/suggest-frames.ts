@@ -2,11 +2,10 @@ import { clamp, type Point, type Quad, type Size } from '@/lib/geometry/shapes';
 
 import type { Bitmap } from './bitmap';
 import { findBlocks, type Block } from './blocks';
-import type { Box } from './box';
 import { findColumns } from './columns';
 import { readPage } from './page';
 import { quadInPhoto } from './perspective';
-import { findRules } from './rules';
+import { isCutThrough, withoutSlivers } from './slivers';
 import { isOneQuestion, looksLikeText, looksUpsideDown } from './verdict';
 
 /** The longest side of the bitmap to analyse. A whole page's print is about 9 pixels tall in it. */
@@ -21,7 +20,6 @@ export interface Suggestions {
 
 const NOTHING: Suggestions = { whole: false, frames: [] };
 const WHOLE: Suggestions = { whole: true, frames: [] };
-const EVERYWHERE: Box = { left: -Infinity, top: -Infinity, right: Infinity, bottom: Infinity };
 
 function keepInside([a, b, c, d]: Quad, { width, height }: Size): Quad {
   const inside = ({ x, y }: Point) => ({ x: clamp(x, 0, width), y: clamp(y, 0, height) });
@@ -32,19 +30,19 @@ function keepInside([a, b, c, d]: Quad, { width, height }: Size): Quad {
 function* analyse(bitmap: Bitmap): Generator<void, Suggestions> {
   const page = yield* readPage(bitmap);
   if (!page || !looksLikeText(page) || looksUpsideDown(page)) return NOTHING;
-  const { view, unit, marks, sentences } = page;
   yield;
 
-  const columns = findColumns(EVERYWHERE, sentences, findRules(marks, view, unit), unit);
+  const columns = findColumns(withoutSlivers(page), page);
   const blocks: Block[] = [];
   for (const column of columns) {
+    if (columns.length > 1 && isCutThrough(column, page)) continue;
     yield;
     blocks.push(...(yield* findBlocks(column, page)));
   }
 
-  if (columns.length === 1 && isOneQuestion(blocks, page, bitmap)) return WHOLE;
-  if (!blocks.some((block) => block.start)) return NOTHING;
-  const frames = blocks.map((block) => keepInside(quadInPhoto(view, block), bitmap));
+  if (columns.length === 1 && isOneQuestion(blocks, page)) return WHOLE;
+  if (!blocks.some((block) => block.opening)) return NOTHING;
+  const frames = blocks.map((block) => keepInside(quadInPhoto(page.view, block), bitmap));
   return { whole: false, frames };
 }
 

@@ -101,10 +101,10 @@ export function* fitColumns(
 ): Generator<void, Fan> {
   const edges = findEdges(runs, centre, unit);
   const halfWidth = 30 * unit;
-  const scoreAt = (binWidth: number, points: readonly Point[]) => (fan: Fan) => {
+  const scoreAt = (binWidth: number, points: readonly Point[], caution: number) => (fan: Fan) => {
     // A few lines fit almost any fan, so a skewed one has to be clearly sharper than a square one.
     const skew = Math.hypot(fan.slope + rows.slope, fan.spread * halfWidth);
-    return sharpness(points, fan, binWidth) * (1 - skew / binWidth);
+    return sharpness(points, fan, binWidth) * (1 - caution * skew);
   };
   const moved = (fan: Fan, step: number, slopes: number, spreads: number): Fan => ({
     slope: fan.slope + slopes * step,
@@ -112,23 +112,29 @@ export function* fitColumns(
   });
 
   const square = { slope: -rows.slope, spread: 0 };
-  const roughScore = scoreAt(6, thinOut(edges, 900));
+  const roughScore = scoreAt(6, thinOut(edges, 900), 0.15);
   const finalists: Fan[] = [];
   for (const slopes of outward(6)) {
     if (slopes % 4 === 0) yield;
     const fans = outward(8).map((spreads) => moved(square, 0.014, slopes, 1.3 * spreads));
     finalists.push(bestOf(fans, roughScore));
   }
-  let best = bestOf(finalists, roughScore);
-  const points = thinOut(edges, 2200);
-  for (const step of [0.012, 0.006, 0.003, 0.0015]) {
-    const score = scoreAt(Math.max(2, 350 * step), points);
-    for (let moves = 0, from: Fan | undefined; best !== from && moves < 4; moves++) {
+
+  const points = thinOut(edges, 2000);
+  function* climb(start: Fan, steps: number[]) {
+    let best = start;
+    for (const step of steps) {
+      const score = scoreAt(Math.max(2, 350 * step), points, 0.5);
+      for (let moves = 0, from: Fan | undefined; best !== from && moves < 4; moves++) {
+        const around = outward(1).flatMap((i) => outward(1).map((j) => moved(best, step, i, j)));
+        from = best;
+        best = bestOf([best, ...around.slice(1)], score);
+      }
       yield;
-      const around = outward(1).flatMap((i) => outward(1).map((j) => moved(best, step, i, j)));
-      from = best;
-      best = bestOf([best, ...around.slice(1)], score);
     }
+    return best;
   }
-  return best;
+  const nearSquare = yield* climb(square, [0.003]);
+  const skewed = yield* climb(bestOf(finalists, roughScore), [0.012, 0.006, 0.003, 0.0015]);
+  return bestOf([square, nearSquare, skewed], scoreAt(3, points, 1.5));
 }

@@ -1,7 +1,5 @@
-import type { Size } from '@/lib/geometry/shapes';
-
 import type { Block } from './blocks';
-import { boxAround, heightOf, widthOf } from './box';
+import { boxAround, heightOf, isCentredIn, widthOf } from './box';
 import { isLettering } from './marks';
 import type { Page } from './page';
 import { shareOf, sum } from './statistics';
@@ -21,19 +19,23 @@ export function looksUpsideDown({ sentences, unit }: Page): boolean {
       (x) => edges.filter((other) => Math.abs(other - x) < unit / 4).length > 2,
     );
   };
-  return sentences.length >= 12 && alignment('right') > alignment('left') + 0.15;
+  return sentences.length >= 12 && alignment('right') > 1.5 * alignment('left') + 0.05;
 }
 
 /** Whether the picture was already cut down to one question. */
-export function isOneQuestion(blocks: readonly Block[], page: Page, picture: Size): boolean {
-  const { sentences, unit } = page;
-  const text = boxAround([...blocks, ...sentences]);
+export function isOneQuestion(blocks: readonly Block[], page: Page): boolean {
+  const { outline, unit } = page;
+  if (widthOf(outline) > 80 * unit) return false;
+  if (widthOf(outline) < 20 * unit) return true;
+  const lettering = page.marks.filter((mark) => isLettering(mark, unit));
+  const text = boxAround(blocks.length > 0 ? blocks : lettering);
   const fillsPicture =
-    widthOf(text) > 0.65 * picture.width && heightOf(text) > 0.4 * picture.height;
-  if (!fillsPicture || picture.width > 80 * unit) return false;
-  const isCloseUp = picture.width < 20 * unit;
-  if (blocks.length <= 1 || isCloseUp) return true;
-  // Without numbers, a few blocks are more likely a question's paragraphs than several questions.
-  const isShort = heightOf(text) < Math.min(30 * unit, widthOf(text));
-  return isShort && blocks.slice(1).every((block) => !block.start?.isNumbered);
+    widthOf(text) > 0.65 * widthOf(outline) &&
+    heightOf(text) > 0.5 * heightOf(outline) &&
+    shareOf(lettering, (mark) => isCentredIn(text, mark)) > 0.94;
+  // Blocks that only a blank parts are more likely a question's paragraphs than several questions.
+  const areParagraphs =
+    heightOf(text) < Math.min(40 * unit, widthOf(text)) &&
+    blocks.slice(1).every((block) => block.opening !== 'number');
+  return fillsPicture && (blocks.length <= 1 || areParagraphs);
 }
