@@ -4,8 +4,8 @@ import { inkPoint } from '@/lib/ink/stroke';
 import type { NewPhoto } from '@/lib/photos/photo';
 import type { Result } from '@/lib/schedule/session';
 import { storeResult } from '@/services/ai/results';
-import { paperItems, papers } from '@/services/database/schema/papers';
 import { today, type AppContext } from '@/services/context';
+import { savePaper } from '@/services/papers/papers';
 import { createQuestion } from '@/services/questions/create-question';
 import { setArchived } from '@/services/questions/update-question';
 import { changeDraft } from '@/services/review/drafts';
@@ -74,24 +74,12 @@ export async function fillSmallNotebook(app: AppContext, photo: NewPhoto = stubP
   );
 
   const paper = app.newId();
-  await app.notebook.write(async (db) => {
-    await db
-      .insert(papers)
-      .values({
-        id: paper,
-        title: 'Mock exam',
-        createdAt: app.clock.now(),
-        layout: { pageSize: 'a4', columns: 1, answerSpace: 'medium', withAnswers: false },
-      });
-    await db
-      .insert(paperItems)
-      .values(
-        [similar, integral].map((questionId, position) => ({
-          paperId: paper,
-          questionId,
-          position,
-        })),
-      );
+  await savePaper(app, {
+    id: paper,
+    title: 'Mock exam',
+    layout: { pageSize: 'a4', columns: 1, answerSpace: 'medium', withAnswers: false },
+    questionIds: [similar, integral],
+    photoIds: [integral],
   });
   return { integral, similar, paper };
 }

@@ -8,7 +8,13 @@ import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
 import { TABLES } from './tables';
 
 /** Derived from other tables, or work that is still under way. A backup holds these too. */
-const NOT_EXPORTED = ['question_search', 'drafts', 'draft_strokes', 'review_queue'];
+const NOT_EXPORTED = [
+  'question_search',
+  'report_counts',
+  'drafts',
+  'draft_strokes',
+  'review_queue',
+];
 /** Exported as each question's `tags`. */
 const TAG_TABLES = ['tags', 'question_tags'];
 

@@ -10,6 +10,7 @@ import { fillSmallNotebook, sessionOf } from '@/dev/backup/small-notebook';
 import { addQuestion, createTestApp, stubPhoto } from '@/dev/testing/test-app';
 import { describeError } from '@/lib/errors/describe-error';
 import { sessions } from '@/services/database/schema/sessions';
+import { gradePaper } from '@/services/papers/grading';
 import { deleteQuestions } from '@/services/questions/delete-questions';
 import { setQuestionPhoto, updateQuestion } from '@/services/questions/update-question';
 import { saveResult, takeBackResult } from '@/services/review/marking';
@@ -41,6 +42,14 @@ const ACTIONS = {
     setQuestionPhoto(app, { id: ids.integral, role: 'question', photo: stubPhoto(9) }),
   result: (app) => saveResult(app, sessionOf(app, ids.similar, 'correct')),
   'undoing a result': (app) => takeBackResult(app, ids.lastSession),
+  grading: (app) =>
+    gradePaper(app, {
+      id: ids.paper,
+      marks: {
+        [ids.integral]: { result: 'correct' },
+        [ids.similar]: { result: 'wrong', cause: 'time' },
+      },
+    }),
   delete: (app) => deleteQuestions(app, [ids.integral, ids.similar]),
   restore: (app) => restoreInto(app, otherBackup),
   wipe: (app) => whileClosed(app, () => wipe(app)),
