@@ -29,7 +29,7 @@ const captureApi = api.injectEndpoints({
 });
 
 export const {
-  useFramesQuery,
+  useLazyFramesQuery,
   useFlattenedQuery,
   useDevelopedQuery,
   useInterruptedCapturesQuery,

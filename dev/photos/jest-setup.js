@@ -3,6 +3,7 @@ jest.mock('expo-image-manipulator', () => require('./native-pictures').imageMani
 jest.mock('expo-image', () => {
   const actual = jest.requireActual('expo-image');
   actual.Image.loadAsync = (source) => require('./native-pictures').loadImage(source);
+  actual.Image.clearDiskCache = async () => true;
   return actual;
 });
 jest.mock('expo-camera', () => {

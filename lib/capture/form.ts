@@ -25,10 +25,10 @@ export const formSchema = detailsSchema
 
 export type FormValues = z.input<typeof formSchema>;
 
-export const formValues = (details: Partial<Details> = {}): FormValues => ({
+export const formValues = (given: Partial<FormValues> = {}): FormValues => ({
   ...BLANK_DETAILS,
-  ...details,
   newTag: '',
+  ...given,
 });
 
 /** What carries over from one question to the next of the same sitting. */

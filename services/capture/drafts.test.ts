@@ -1,12 +1,12 @@
 import { createTestServices } from '@/dev/testing/test-app';
 import { newDraft } from '@/lib/capture/draft';
-import { BLANK_DETAILS } from '@/lib/questions/details';
+import { formValues } from '@/lib/capture/form';
 
 import { draftFolder, holdCapture, interruptedCaptures, keepCapture } from './drafts';
 
 const kept = (id, keptAt) => ({
   draft: newDraft({ id, questionId: `question-${id}` }),
-  details: { ...BLANK_DETAILS, note: 'x'.repeat(500) },
+  details: formValues({ note: 'x'.repeat(500), newTag: 'lim' }),
   keptAt,
 });
 

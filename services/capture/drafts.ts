@@ -17,6 +17,7 @@ const typedSchema = detailsSchema.extend({
   title: z.string(),
   scope: z.string(),
   tags: z.array(z.string()),
+  newTag: z.string(),
   answer: z.string(),
   note: z.string(),
   text: z.string(),

@@ -1,6 +1,6 @@
 import { newDraft } from '@/lib/capture/draft';
+import { formValues } from '@/lib/capture/form';
 import { addPhotos } from '@/lib/capture/steps';
-import { BLANK_DETAILS } from '@/lib/questions/details';
 import type { Services } from '@/services/context';
 import { importPhotos } from '@/services/photos/import-photo';
 
@@ -22,7 +22,7 @@ export async function recoverCapture(app: Services): Promise<string | null> {
     const { sources } = await importPhotos(app, draftFolder(draft.id), picks);
     await keepCapture(app, {
       draft: addPhotos(sources)(draft),
-      details: kept?.details ?? BLANK_DETAILS,
+      details: kept?.details ?? formValues(),
       keptAt: app.clock.now(),
     });
     return draft.id;

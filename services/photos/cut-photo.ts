@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+import { scaleToFit } from '@/lib/geometry/shapes';
 import type { CutPlan } from '@/lib/photos/cut-plan';
 import type { Source } from '@/lib/photos/picture';
 import type { FileStore } from '@/services/files/file-store';
+
+import { loadSmall } from './load-small';
 
 /** Decoded whole, a 200-megapixel photo takes 800 MB. Above this it is decoded smaller. */
 const DECODED_PIXELS = 64e6;
@@ -12,18 +14,14 @@ const DECODED_PIXELS = 64e6;
 /** One decoded photo in memory at a time. */
 const decoder = new Mutex();
 
-function loadSmaller(uri: string, { width, height }: Source) {
-  const side = Math.floor(Math.max(width, height) * Math.sqrt(DECODED_PIXELS / (width * height)));
-  return Image.loadAsync({ uri }, { maxWidth: side, maxHeight: side });
-}
-
 async function renderCut(uri: string, source: Source, { region, resizes }: CutPlan) {
-  const smaller =
-    source.width * source.height > DECODED_PIXELS ? await loadSmaller(uri, source) : null;
-  const scale = smaller ? smaller.width / source.width : 1;
+  const { width, height } = source;
+  const fit = Math.sqrt(DECODED_PIXELS / (width * height));
+  const smaller = fit < 1 ? await loadSmall(uri, Math.floor(Math.max(width, height) * fit)) : null;
+  const scale = smaller ? scaleToFit(source, smaller) : 1;
   const context = ImageManipulator.manipulate(smaller ?? uri);
   try {
-    if (region.width < source.width || region.height < source.height) {
+    if (region.width < width || region.height < height) {
       context.crop({
         originX: Math.floor(region.x * scale),
         originY: Math.floor(region.y * scale),

@@ -7,12 +7,15 @@ import type { Services } from '@/services/context';
 import { flatten } from './flatten';
 import { readBitmap, withImage } from './raster';
 
-const pause = () => new Promise<void>((resume) => setTimeout(resume, 0));
-
 /** The questions on a photo, in its turned pixels. It works in slices, so presses get their turn. */
-export async function findFrames({ files }: Services, source: Source): Promise<Quad[]> {
-  const bitmap = withImage(await flatten(files, [wholePhoto(source)], ANALYSIS_SIDE), readBitmap);
-  await pause();
+export async function findFrames({ files }: Services, source: Source, signal: AbortSignal): Promise<Quad[]> {
+  async function pause() {
+    await new Promise((resume) => setTimeout(resume, 0));
+    if (signal.aborted) throw new Error('The frames are no longer wanted');
+  }
+
+  const small = await flatten(files, [wholePhoto(source)], { side: ANALYSIS_SIDE, pause });
+  const bitmap = withImage(small, readBitmap);
   const { whole, frames } = await suggestFramesInSlices(bitmap, pause);
   if (whole) return [];
 

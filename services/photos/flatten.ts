@@ -10,10 +10,10 @@ import {
 import type { Quad, Rect } from '@/lib/geometry/shapes';
 import { mapQuad } from '@/lib/photos/corners';
 import { planCut } from '@/lib/photos/cut-plan';
+import { PHOTO_LIMITS, shrunkToFit } from '@/lib/photos/limits';
 import { flatSize, flatteningMatrix } from '@/lib/photos/perspective';
 import { cornersAt, type Part } from '@/lib/photos/picture';
 import { stackParts, type Slot } from '@/lib/photos/stack';
-import { PHOTO_LIMITS, shrunkToFit } from '@/lib/photos/limits';
 import type { FileStore } from '@/services/files/file-store';
 
 import { cutPhoto } from './cut-photo';
@@ -60,14 +60,22 @@ function drawPiece(canvas: SkCanvas, { slot, corners, region, bytes }: Piece): v
   });
 }
 
+interface Options {
+  /** The longest side of the result, where less than usual is enough. */
+  side?: number;
+  /** Awaited between the cutting and the drawing. It may throw to end the work there. */
+  pause?(): Promise<void>;
+}
+
 /** Cuts each part from its photo, takes the perspective out, and stacks the parts on white. */
 export async function flatten(
   files: FileStore,
   parts: readonly Part[],
-  side: number = PHOTO_LIMITS.side,
+  { side = PHOTO_LIMITS.side, pause }: Options = {},
 ): Promise<SkImage> {
   const stack = stackParts(parts);
   const pieces = await Promise.all(stack.slots.map((slot) => cutPiece(files, slot)));
+  await pause?.();
   const size = shrunkToFit(stack, side);
   return drawToImage(size, (canvas) => {
     canvas.scale(size.width / stack.width, size.height / stack.height);

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
-
 import { AppError } from '@/lib/errors/app-error';
 import { checkFileSize, inspectFile } from '@/lib/photos/inspect-file';
 import type { Source } from '@/lib/photos/picture';
 import { turnedSize } from '@/lib/photos/turns';
 import type { Services } from '@/services/context';
+
+import { loadSmall } from './load-small';
 
 /** Every platform reads these, so a failure is the file's fault. */
 const UNIVERSAL_FORMATS = ['JPEG', 'PNG', 'GIF', 'WebP'];
@@ -12,10 +12,7 @@ const TRIAL_SIDE = 1024;
 
 /** Decodes a small copy, which proves that the platform can, and shows which way up it stands. */
 async function standsWide(uri: string, format: string): Promise<boolean> {
-  const trial = await Image.loadAsync(
-    { uri },
-    { maxWidth: TRIAL_SIDE, maxHeight: TRIAL_SIDE },
-  ).catch(() => {
+  const trial = await loadSmall(uri, TRIAL_SIDE).catch(() => {
     throw UNIVERSAL_FORMATS.includes(format)
       ? new AppError('capture.errors.damaged')
       : new AppError('capture.errors.unsupported', { format });

@@ -12,13 +12,13 @@ import { acceptCrop, openCamera, rotatePhoto } from '@/lib/capture/steps';
 import { cornerFault, cornersOf, orderCorners } from '@/lib/photos/corners';
 import { cornersAt, shownSize, type Source } from '@/lib/photos/picture';
 import { turnCorners } from '@/lib/photos/turns';
-import { useFramesQuery } from '@/store/capture-api';
 
 import { CropHint } from './CropHint';
 import { CropStage } from './CropStage';
 import { FrameBadges } from './FrameBadges';
 import { PhotoStrip } from './PhotoStrip';
 import { useCorners } from './useCorners';
+import { useSuggestedFrames } from './useSuggestedFrames';
 
 interface Props {
   capture: Capture;
@@ -34,7 +34,7 @@ export function CropEditor({ capture, source, title, onCancel }: Props) {
   const photo = shownSize(source);
   const redone = draft.recropping ? draft[draft.role]?.parts.at(-1) : undefined;
   const { corners, tapCount, live, place } = useCorners(redone?.corners ?? cornersOf(photo));
-  const { currentData: suggested = [] } = useFramesQuery(source);
+  const suggested = useSuggestedFrames(source);
 
   const fault = cornerFault(corners, photo);
   const taken = [...draft.finished, ...unsavedParts(draft)]

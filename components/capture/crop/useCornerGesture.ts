@@ -66,9 +66,11 @@ export function useCornerGesture({ frame, taps, focus, report }: LiveCorners, bo
         focus.set(moved);
         frame.set(mapQuad(frame.get(), (other, index) => (index === held.index ? moved : other)));
       })
-      .onFinalize(({ x, y, state, numberOfPointers }) => {
-        if (!grip.get()?.dragging && state !== State.CANCELLED && numberOfPointers <= 1) {
-          const tapped = [...taps.get(), onPhoto({ x, y })];
+      .onFinalize(({ state, numberOfPointers }) => {
+        const held = grip.get();
+        const spot = held ? onPhoto(held.touch) : focus.get();
+        if (spot && !held?.dragging && state !== State.CANCELLED && numberOfPointers <= 1) {
+          const tapped = [...taps.get(), spot];
           const [a, b, c, d] = tapped;
           if (a && b && c && d) frame.set(orderCorners([a, b, c, d]));
           taps.set(d ? [] : tapped);

@@ -10,7 +10,7 @@ import { LIMITS } from '@/lib/questions/limits';
 
 export type DetailsForm = UseFormReturn<FormValues, unknown, Details>;
 
-export const useDetailsForm = (details?: Partial<Details>): DetailsForm =>
+export const useDetailsForm = (details?: Partial<FormValues>): DetailsForm =>
   useForm({
     defaultValues: formValues(details),
     resolver: zodResolver(formSchema),

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { BusyCover } from '@/components/capture/BusyCover';
 import type { Capture } from '@/components/capture/useCapture';
 import { Banner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/Button';
 import { EditorFrame } from '@/components/ui/EditorFrame';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -40,7 +39,6 @@ export function SourceStep({ capture, title, startsQuestions, notice, onCancel }
   const { takeIn, isOpening, refusal } = usePhotoIntake(capture);
   const camera = useRef<CameraView>(null);
   const [lens, setLens] = useState<'starting' | 'ready' | 'unavailable'>('starting');
-  const [isLit, setIsLit] = useState(false);
 
   async function takePicture() {
     const picture = await camera.current
@@ -62,25 +60,14 @@ export function SourceStep({ capture, title, startsQuestions, notice, onCancel }
 
   const hasCamera = access.status === 'granted' && lens !== 'unavailable';
   const reason = access.status === 'granted' ? 'unavailable' : access.status;
-  const light = hasCamera && (
-    <IconButton
-      icon="flash"
-      role="switch"
-      aria-checked={isLit}
-      variant={isLit ? 'primary' : 'plain'}
-      label={t('capture.camera.light')}
-      onPress={() => setIsLit(!isLit)}
-    />
-  );
   return (
-    <EditorFrame title={title} onCancel={onCancel} action={light}>
+    <EditorFrame title={title} onCancel={onCancel}>
       <View style={[styles.body, isLandscape && styles.beside]}>
         <View style={[styles.finder, !isLandscape && styles.across]}>
           {hasCamera && isFocused && (
             <CameraView
               ref={camera}
               facing="back"
-              enableTorch={isLit}
               onCameraReady={() => setLens('ready')}
               onMountError={() => setLens('unavailable')}
               style={StyleSheet.absoluteFill}
