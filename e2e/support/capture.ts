@@ -26,12 +26,15 @@ export async function holdHandleAt(page: Page, index: number, spot: Spot): Promi
 
 /** The file behind the image in `holder`: its metadata, and its colour at any spot. */
 export async function readImage(holder: Locator) {
-  const bytes = await holder.locator('img').last().evaluate(async ({ src }: HTMLImageElement) => {
-    const reader = new FileReader();
-    reader.readAsDataURL(await (await fetch(src)).blob());
-    await new Promise((loaded) => reader.addEventListener('load', loaded));
-    return String(reader.result).replace(/^.*,/, '');
-  });
+  const bytes = await holder
+    .locator('img')
+    .last()
+    .evaluate(async ({ src }: HTMLImageElement) => {
+      const reader = new FileReader();
+      reader.readAsDataURL(await (await fetch(src)).blob());
+      await new Promise((loaded) => reader.addEventListener('load', loaded));
+      return String(reader.result).replace(/^.*,/, '');
+    });
   const image = sharp(Buffer.from(bytes, 'base64'));
   const { width, height, exif } = await image.metadata();
   const pixels = await image.raw().toBuffer();

@@ -12,7 +12,9 @@ async function endedInGallery() {
   const app = createTestServices();
   const create = { width: 60, height: 40, channels: 3, background: 'white' };
   const assets = stageGallery(app.files, [await sharp({ create }).jpeg().toBuffer()]);
-  jest.spyOn(imagePicker, 'getPendingResultAsync').mockResolvedValueOnce({ canceled: false, assets });
+  jest
+    .spyOn(imagePicker, 'getPendingResultAsync')
+    .mockResolvedValueOnce({ canceled: false, assets });
   return app;
 }
 

@@ -8,7 +8,11 @@ import { flatten } from './flatten';
 import { readBitmap, withImage } from './raster';
 
 /** The questions on a photo, in its turned pixels. It works in slices, so presses get their turn. */
-export async function findFrames({ files }: Services, source: Source, signal: AbortSignal): Promise<Quad[]> {
+export async function findFrames(
+  { files }: Services,
+  source: Source,
+  signal: AbortSignal,
+): Promise<Quad[]> {
   async function pause() {
     await new Promise((resume) => setTimeout(resume, 0));
     if (signal.aborted) throw new Error('The frames are no longer wanted');
