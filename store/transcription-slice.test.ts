@@ -74,6 +74,13 @@ test.each(['offline', 'keyInvalid', 'dayQuota', 'timeout'])(
   },
 );
 
+test('a run that stops leaves a question that was asked for by itself in the queue', async () => {
+  store.dispatch(transcriptionAsked({ questionId: ids[2], origin: 'save' }));
+  generate.mockRejectedValueOnce(new AiError('timeout'));
+  await drain();
+  expect(await idsWithoutText(app)).toEqual([ids[0], ids[1]]);
+});
+
 describe('the quota for the minute', () => {
   const overQuota = new AiError('minuteQuota', 29_000);
 

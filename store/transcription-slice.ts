@@ -28,15 +28,19 @@ const initialState = {
 
 type State = typeof initialState;
 
-function dequeue(state: State, questionId: string) {
+function forget(state: State, questionId: string) {
+  delete state.failures[questionId];
   const place = state.queue.findIndex((job) => job.questionId === questionId);
   if (place >= 0) state.queue.splice(place, 1);
   if (place === 0) state.isWaitingForQuota = false;
   if (state.queue.length === 0) state.ended = 0;
 }
 
-function stop(state: State) {
-  Object.assign(state, { queue: [], ended: 0, isWaitingForQuota: false });
+interface Outcome {
+  job: QueuedJob;
+  problem?: Problem;
+  /** Every other question would fail in the same way, as when offline. */
+  endsRun?: boolean;
 }
 
 const slice = createSlice({
@@ -45,8 +49,7 @@ const slice = createSlice({
   reducers: {
     /** A single question goes ahead of a long run. */
     transcriptionAsked(state, { payload: job }: PayloadAction<QueuedJob>) {
-      dequeue(state, job.questionId);
-      delete state.failures[job.questionId];
+      forget(state, job.questionId);
       state.queue.splice(1, 0, job);
     },
     /** Those that failed before go last, so that one bad photo cannot hold up the rest. */
@@ -60,18 +63,18 @@ const slice = createSlice({
     quotaAwaited(state, { payload }: PayloadAction<boolean>) {
       state.isWaitingForQuota = payload;
     },
-    jobEnded(
-      state,
-      { payload: { job, problem } }: PayloadAction<{ job: QueuedJob; problem?: Problem }>,
-    ) {
+    jobEnded(state, { payload: { job, problem, endsRun } }: PayloadAction<Outcome>) {
+      if (problem && job.origin === 'all') {
+        state.runFailure = problem;
+        if (endsRun) state.queue = state.queue.filter(({ origin }) => origin !== 'all');
+      }
       state.ended++;
-      dequeue(state, job.questionId);
+      forget(state, job.questionId);
       if (problem) state.failures[job.questionId] = problem;
-      else delete state.failures[job.questionId];
-      if (problem && job.origin === 'all') state.runFailure = problem;
     },
-    transcriptionCancelled: (state, { payload }: PayloadAction<string>) => dequeue(state, payload),
-    transcriptionsStopped: stop,
+    /** Cancels a question's job, or dismisses its failure. */
+    transcriptionDropped: (state, { payload }: PayloadAction<string>) => forget(state, payload),
+    transcriptionsStopped: (state) => ({ ...state, queue: [], ended: 0, isWaitingForQuota: false }),
     runFailureDismissed(state) {
       state.runFailure = null;
     },
@@ -81,7 +84,7 @@ const slice = createSlice({
 const { allAsked, quotaAwaited, jobEnded } = slice.actions;
 export const {
   transcriptionAsked,
-  transcriptionCancelled,
+  transcriptionDropped,
   transcriptionsStopped,
   runFailureDismissed,
 } = slice.actions;
@@ -92,10 +95,7 @@ export const transcribeAll = (): AppThunk<Promise<void>> => async (dispatch, _, 
   dispatch(allAsked(await idsWithoutText(app)));
 };
 
-/**
- * Works on a queued job, and returns what went wrong, if anything. A failure that every other
- * question would meet too, such as being offline, empties the queue.
- */
+/** Works on a queued job, and returns what went wrong, if anything. */
 export const runTranscription =
   (job: QueuedJob, signal: AbortSignal): AppThunk<Promise<Problem | undefined>> =>
   async (dispatch, _, app) => {
@@ -110,9 +110,8 @@ export const runTranscription =
       if (signal.aborted) return;
       const problem = describeError(error);
       if (problem.key !== 'common.errors.questionGone') {
-        dispatch(jobEnded({ job, problem }));
-        if (!(error instanceof AiError && concernsOneQuestion(error)))
-          dispatch(transcriptionsStopped());
+        const endsRun = !(error instanceof AiError && concernsOneQuestion(error));
+        dispatch(jobEnded({ job, problem, endsRun }));
         return problem;
       }
     }

@@ -9,7 +9,7 @@ import { answerQuery, type AiRequest } from '@/lib/ai/request';
 import type { Question } from '@/services/questions/read-question';
 import { useStoredAnswersQuery } from '@/store/ai-api';
 
-import { ActionRow } from './AnswerPart';
+import { ActionRow, ActionTile } from './ActionRow';
 import { SuggestedTags } from './SuggestedTags';
 import { TranscribeButton, TranscribeStatus } from './TranscribeQuestion';
 
@@ -32,9 +32,8 @@ export function AiActions({ question, onOpen }: Props) {
     <Panel title={t('ai.title')}>
       <ActionRow>
         {ACTIONS.map(({ kind, icon }) => (
-          <Button
+          <ActionTile
             key={kind}
-            pill
             icon={icon}
             label={t(`ai.${kind}.action`)}
             disabled={!hasKey}
@@ -42,11 +41,11 @@ export function AiActions({ question, onOpen }: Props) {
           />
         ))}
         <TranscribeButton question={question} disabled={!hasKey} />
-        {hasKey === false &&
-          ACTIONS.map(({ kind }) => (
-            <EarlierAnswers key={kind} kind={kind} question={question} onOpen={onOpen} />
-          ))}
       </ActionRow>
+      {hasKey === false &&
+        ACTIONS.map(({ kind }) => (
+          <EarlierAnswers key={kind} kind={kind} question={question} onOpen={onOpen} />
+        ))}
       {hasKey === false && (
         <Banner
           icon="key"

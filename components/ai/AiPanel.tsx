@@ -15,10 +15,11 @@ import { AnswerFooter } from './AnswerFooter';
 import { CheckAnswer, type CauseProps } from './CheckAnswer';
 import { ExplainAnswer } from './ExplainAnswer';
 import { SimilarAnswer } from './SimilarAnswer';
+import { SubjectAside } from './SubjectAside';
 import { useTutor } from './useTutor';
 
 interface Props extends CauseProps {
-  question: Pick<Question, 'id'>;
+  question: Question;
   request: AiRequest;
   onClose(): void;
 }
@@ -70,6 +71,9 @@ export function AiPanel({ question, request, onClose, ...causeProps }: Props) {
     <Sheet
       title={t(`ai.${request.kind}.title`)}
       onClose={onClose}
+      renderAside={(isBeside) => (
+        <SubjectAside question={question} request={request} isBeside={isBeside} />
+      )}
       footer={
         answer &&
         !isAsking && (

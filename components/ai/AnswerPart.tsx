@@ -30,14 +30,8 @@ export function AnswerPart({ title, icon, color = 'textSecondary', text, childre
   );
 }
 
-/** Pill buttons that wrap. */
-export const ActionRow = ({ children }: { children: ReactNode }) => (
-  <View style={styles.actions}>{children}</View>
-);
-
 const styles = StyleSheet.create({
   part: { gap: space.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });

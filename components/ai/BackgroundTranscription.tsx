@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -19,5 +20,11 @@ export function BackgroundTranscription() {
     return () => call.abort();
   }, [dispatch, job, showError]);
 
+  return job?.origin === 'all' ? <StayAwake /> : null;
+}
+
+/** A device that locks itself would suspend the app in the middle of a long run. */
+function StayAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }

@@ -9,7 +9,8 @@ import { Panel } from '@/components/ui/Panel';
 import { colors, radius, space } from '@/constants/theme';
 import type { Explanation } from '@/lib/ai/replies';
 
-import { ActionRow, AnswerPart } from './AnswerPart';
+import { ActionRow } from './ActionRow';
+import { AnswerPart } from './AnswerPart';
 
 /** The hint alone at first, so that the learner can still solve it themselves. */
 export function ExplainAnswer({ explanation }: { explanation: Explanation }) {

@@ -12,7 +12,8 @@ import { useAction } from '@/hooks/useAction';
 import type { OfferedProblem } from '@/lib/ai/results';
 import { useSavedProblemIdsQuery, useSaveProblemMutation } from '@/store/ai-api';
 
-import { ActionRow, AnswerPart } from './AnswerPart';
+import { ActionRow } from './ActionRow';
+import { AnswerPart } from './AnswerPart';
 
 interface Props {
   sourceId: string;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -10,8 +9,10 @@ import type { Question } from '@/services/questions/read-question';
 import {
   selectTranscription,
   transcriptionAsked,
-  transcriptionCancelled,
+  transcriptionDropped,
 } from '@/store/transcription-slice';
+
+import { ActionTile } from './ActionRow';
 
 function useTranscription(question: Question) {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ function useTranscription(question: Question) {
 
   return {
     start,
-    cancel: () => dispatch(transcriptionCancelled(question.id)),
+    drop: () => dispatch(transcriptionDropped(question.id)),
     isQueued: queue.some((job) => job.questionId === question.id),
     isWaitingForQuota,
     problem: failures[question.id],
@@ -53,8 +54,7 @@ export function TranscribeButton({
   const { start, isQueued } = useTranscription(question);
   if (!question.photo && !question.explanationPhoto) return null;
   return (
-    <Button
-      pill
+    <ActionTile
       icon="paper"
       busy={isQueued}
       label={t('ai.transcribe.action')}
@@ -68,14 +68,14 @@ export function TranscribeButton({
 export function TranscribeStatus({ question }: { question: Question }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { start, cancel, isQueued, isWaitingForQuota, problem } = useTranscription(question);
+  const { start, drop, isQueued, isWaitingForQuota, problem } = useTranscription(question);
 
   if (isQueued) {
     return (
       <Banner
         icon="sparkles"
         message={t(isWaitingForQuota ? 'ai.transcribe.quotaWait' : 'ai.transcribe.running')}
-        action={{ label: t('common.cancel'), onPress: cancel }}
+        action={{ label: t('common.cancel'), onPress: drop }}
       />
     );
   }
@@ -86,6 +86,7 @@ export function TranscribeStatus({ question }: { question: Question }) {
       icon="warning"
       message={errorText({ problem })}
       action={{ label: t('common.retry'), onPress: start }}
+      onDismiss={drop}
     />
   );
 }

@@ -54,7 +54,7 @@ describe('at launch', () => {
   test('a keychain that cannot be read changes nothing', async () => {
     await saveApiKey(app, MADE_UP_KEY);
     jest.spyOn(app.secrets, 'readApiKey').mockRejectedValueOnce(new Error('Locked'));
-    await reconcileApiKey(app);
+    await expect(reconcileApiKey(app)).rejects.toThrow('ai.errors.secureStorage');
     expect(await stored()).toEqual([MADE_UP_KEY, true]);
   });
 });

@@ -24,10 +24,6 @@ export async function removeApiKey(app: AppContext): Promise<void> {
  * uninstall, and stays behind when the notebook moves to a new device.
  */
 export async function reconcileApiKey(app: AppContext): Promise<void> {
-  try {
-    const [key, { apiKeySet }] = await Promise.all([readApiKey(app), getSettings(app)]);
-    if (apiKeySet !== !!key) await updateSettings(app, { apiKeySet: !!key });
-  } catch {
-    // A locked keychain or a full disk must not stop the launch. The next one checks again.
-  }
+  const [key, { apiKeySet }] = await Promise.all([readApiKey(app), getSettings(app)]);
+  if (apiKeySet !== !!key) await updateSettings(app, { apiKeySet: !!key });
 }
