@@ -39,7 +39,6 @@ export function NewPaper({ ids, from }: Props) {
 }
 
 export function QuickPaper({ from }: { from: QuickPick }) {
-  return (
-    <Loaded query={useQuickPickQuery(from)}>{(ids) => <NewPaper ids={ids} from={from} />}</Loaded>
-  );
+  const query = useQuickPickQuery(from);
+  return <Loaded query={query}>{(ids) => <NewPaper ids={ids} from={from} />}</Loaded>;
 }

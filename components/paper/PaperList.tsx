@@ -17,6 +17,7 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 import { QUICK_PICKS } from '@/services/papers/picks';
 import { usePapersQuery } from '@/store/papers-api';
 
+import { LastLookButton } from './LastLookButton';
 import { PaperRow } from './PaperRow';
 
 const PICK_ICONS = { chronic: 'chronic', weak: 'tag' } as const;
@@ -42,6 +43,7 @@ function WaysToStart() {
           />
         ))}
       </SettingsCard>
+      <LastLookButton pill={false} />
     </View>
   );
 }

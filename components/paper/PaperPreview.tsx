@@ -78,7 +78,7 @@ export const PaperPreview = memo(function PaperPreview({ draft, questions, onCha
   );
 
   return (
-    <View style={styles.preview} onLayout={measure}>
+    <View testID="paper-preview" style={styles.preview} onLayout={measure}>
       {room && paper ? (
         <FlatList<Page | Solution>
           role="region"

@@ -33,7 +33,7 @@ export function Printed({ scale, size = PAGE.fontSize, bold, style, ...text }: P
 
 export function PreviewContent({ content, scale }: Scaled & { content: Content }) {
   if (content.kind === 'text') {
-    return <RichText fixed tone="print" text={content.text} fontSize={PAGE.fontSize * scale} />;
+    return <RichText fixed tone="print" text={content.text} fontSize={content.fontSize * scale} />;
   }
   const size = { width: content.width * scale, height: content.height * scale };
   return <StoredImage name={content.photo.file} style={size} />;

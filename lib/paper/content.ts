@@ -18,18 +18,30 @@ export interface Printable {
 
 /** Sizes are in points. */
 export type PictureContent = { kind: 'picture'; photo: Photo } & Size;
-export type Content = PictureContent | { kind: 'text'; text: string; width: number; byAi: boolean };
+type TextContent = { kind: 'text'; text: string; width: number; fontSize: number; byAi: boolean };
+export type Content = PictureContent | TextContent;
+
+/** Where a text or a picture is to go, and the size of the type there. */
+export type Room = Size & { fontSize: number };
 
 /** A small crop is enlarged no further than to this many dots an inch. */
-const COARSEST_DPI = 150;
+const COARSEST_DPI = 170;
 /** Wider than this, a photographed question is far larger than the type around it. */
 const WIDEST_PICTURE = 400;
 
-function picture(photo: Photo, room: Size): PictureContent {
+function picture(photo: Photo, room: Room): PictureContent {
   const width = Math.min(room.width, WIDEST_PICTURE);
   const scale = Math.min(72 / COARSEST_DPI, width / photo.width, room.height / photo.height);
   return { kind: 'picture', photo, width: photo.width * scale, height: photo.height * scale };
 }
+
+const typed = (text: string, { width, fontSize }: Room, source?: TextSource): TextContent => ({
+  kind: 'text',
+  text,
+  width,
+  fontSize,
+  byAi: source === 'ai',
+});
 
 /** Drops the number that a question had in its own exam, unless it opens a numbered list. */
 export function withoutOwnNumber(text: string): string {
@@ -44,15 +56,10 @@ export function withoutOwnNumber(text: string): string {
 export const printsEitherWay = ({ photo, text, needsFigure }: Printable): boolean =>
   photo !== null && text !== '' && !needsFigure;
 
-export function questionContent(question: Printable, asPhoto: boolean, room: Size): Content {
+export function questionContent(question: Printable, asPhoto: boolean, room: Room): Content {
   const { photo, text, textSource } = question;
   if (photo && (asPhoto || !printsEitherWay(question))) return picture(photo, room);
-  return {
-    kind: 'text',
-    text: withoutOwnNumber(text),
-    width: room.width,
-    byAi: textSource === 'ai',
-  };
+  return typed(withoutOwnNumber(text), room, textSource);
 }
 
 /** What a learner checks their work against. A part that the question lacks is null. */
@@ -62,17 +69,16 @@ export interface Solution {
   explanation: Content | null;
 }
 
-export function solutionOf(question: Printable, asPhoto: boolean, room: Size): Solution {
+export function solutionOf(question: Printable, asPhoto: boolean, room: Room): Solution {
   const { explanationPhoto, explanationText, explanationSource } = question;
-  const written = (text: string, byAi = false): Content | null =>
-    text ? { kind: 'text', text, width: room.width, byAi } : null;
+  const written = (text: string, source?: TextSource) => (text ? typed(text, room, source) : null);
   return {
     answer: written(question.answer),
     note: written(question.note),
     explanation:
       explanationPhoto && (asPhoto || !explanationText)
         ? picture(explanationPhoto, room)
-        : written(explanationText, explanationSource === 'ai'),
+        : written(explanationText, explanationSource),
   };
 }
 

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { partLabel, SOLUTION_PARTS, type Content, type Solution } from './content';
 import type { PaperLayout } from './layout';
-import { BLANKS, bodyHeight, SPACE_RANGE } from './page';
+import { BLANKS, SPACE_RANGE } from './page';
 import { questionsOn, type Page, type Placed } from './paginate';
 import { printCss } from './print-css';
 
@@ -28,8 +28,6 @@ export interface LastLookEntry {
   solution: Solution;
 }
 
-/** Heights are estimates, so only a question this far over a page is surely taller than one. */
-const SURELY_LONGER = 1.25;
 /** Whatever a text holds, the page can load nothing and run nothing. */
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
@@ -66,11 +64,10 @@ function headerHtml({ title, t }: Press, count: number): string {
   return `<header><h1>${escapeHtml(title)}</h1><div class="fields">${size}${fields.join('')}</div></header>`;
 }
 
-function pageHtml({ draw, pageSize }: Press, { columns, height, runsOn }: Page): string {
-  function questionHtml({ number, content, space, height: tall }: Placed) {
-    const variant = tall > bodyHeight(pageSize) * SURELY_LONGER ? 'long' : variantFor(content);
+function pageHtml({ draw }: Press, { columns, height, runsOn }: Page): string {
+  function questionHtml({ number, content, space }: Placed) {
     const range = `min-height:${pt(space * SPACE_RANGE.least)};max-height:${pt(space * SPACE_RANGE.most)}`;
-    return `${numbered(number, draw(content), variant)}<div class="space" style="${range}"></div>`;
+    return `${numbered(number, draw(content), variantFor(content))}<div class="space" style="${range}"></div>`;
   }
   const html = columns.map(
     (column) => `<div class="column">${column.map(questionHtml).join('')}</div>`,

@@ -9,7 +9,7 @@ export interface Measured {
   id: string;
   content: Content;
   height: number;
-  /** Of its page. One that is too tall for half the width takes the whole. */
+  /** Of the page that it needs. */
   columns: number;
 }
 
@@ -30,6 +30,8 @@ export interface Page {
 export const questionsOn = (pages: readonly Page[]): Placed[] =>
   pages.flatMap(({ columns }) => columns.flat());
 
+const SMALLER_TYPE = [9.5, 8.5];
+
 type Setup = Pick<PaperDraft, 'title' | 'layout' | 'photoIds'>;
 
 function firstPageHeight({ title, layout }: Setup): number {
@@ -44,18 +46,23 @@ function firstPageHeight({ title, layout }: Setup): number {
 const heightOf = (content: Content): number =>
   content.kind === 'picture'
     ? content.height
-    : estimateHeight(parseText(content.text), content.width / PAGE.fontSize) * PAGE.fontSize;
+    : estimateHeight(parseText(content.text), content.width / content.fontSize) * content.fontSize;
 
+/** A text that is too tall for its column is given the page's width, and then smaller type. */
 export function measureQuestion(question: Printable, setup: Setup): Measured {
   const { id } = question;
   const tallest = firstPageHeight(setup) - ANSWER_SPACES.small;
-  const measure = (columns: number) => {
-    const room = { width: contentWidth(setup.layout.pageSize, columns), height: tallest };
+  function measure(columns: number, fontSize: number): Measured {
+    const room = { width: contentWidth(setup.layout.pageSize, columns), height: tallest, fontSize };
     const content = questionContent(question, setup.photoIds.includes(id), room);
     return { id, content, height: heightOf(content), columns };
-  };
-  const measured = measure(setup.layout.columns);
-  return measured.content.kind === 'text' && measured.height > tallest ? measure(1) : measured;
+  }
+
+  const usual = measure(setup.layout.columns, PAGE.fontSize);
+  if (usual.content.kind === 'picture' || usual.height <= tallest) return usual;
+  const wide = measure(1, PAGE.fontSize);
+  const attempts = [wide, ...SMALLER_TYPE.map((fontSize) => measure(1, fontSize))];
+  return attempts.find(({ height }) => height <= tallest) ?? wide;
 }
 
 /**

@@ -24,7 +24,7 @@ body {
   -webkit-text-size-adjust: none;
 }
 h1, h2 { margin: 0; font-size: ${PAGE.titleSize}pt; text-align: center; overflow-wrap: anywhere; }
-header { margin-bottom: ${PAGE.gap}pt; border-bottom: 1.5pt solid; break-after: avoid; }
+header { margin-bottom: ${PAGE.gap}pt; border-bottom: 1.5pt solid; break-inside: avoid; }
 header p { margin: 0 0 6pt; text-align: center; }
 .fields { display: flex; align-items: flex-end; gap: 14pt; height: ${PAGE.fieldsHeight}pt; padding-bottom: 8pt; white-space: nowrap; }
 .fields > :first-child { margin-right: auto; }
@@ -36,12 +36,14 @@ header p { margin: 0 0 6pt; text-align: center; }
 .column:not(:last-child) { padding-right: ${PAGE.columnGap / 2}pt; border-right: ${RULE}; }
 .column + .column { padding-left: ${PAGE.columnGap / 2}pt; }
 .space { flex: 1; }
+/* Space that ran over the foot of a page would make a blank one. */
+.space:last-child { min-height: 0 !important; }
 .numbered { display: flex; align-items: baseline; break-inside: avoid; }
 .numbered > b { flex: none; width: ${PAGE.indent}pt; font-size: 1.15em; line-height: 1.3; }
 .numbered > div { flex: 1; min-width: 0; }
 .numbered.pictured { align-items: flex-start; }
 .runs-on, .runs-on .column { display: block; }
-.runs-on .numbered.long { break-inside: auto; }
+.runs-on .numbered { break-inside: auto; }
 img { display: block; }
 
 .entry { padding: 10pt 0; break-inside: avoid; }

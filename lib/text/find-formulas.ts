@@ -51,8 +51,17 @@ function pieceAt(text: string, start: number, opener: string): Piece | null {
   return { kind: 'inline', source, tex };
 }
 
-/** Cuts a text into prose, code and delimited formulas. Their sources join up to the text. */
-export function findFormulas(text: string): Piece[] {
+/** A text that was copied out of JSON is one long line, with its line breaks spelt `\n`. */
+function withLineBreaks(text: string): string {
+  if (/[\r\n`"]/.test(text) || !text.includes('\\n\\n')) return text.replace(/\r\n?/g, '\n');
+  return text.replace(/\\\\|\\n(?!(?:eq?|eg|u|ot|otin|abla)(?![a-z]))/g, (escape) =>
+    escape === '\\n' ? '\n' : escape,
+  );
+}
+
+/** Cuts a text into prose, code and delimited formulas. */
+export function findFormulas(typed: string): Piece[] {
+  const text = withLineBreaks(typed);
   const pieces: Piece[] = [];
   const openers = new RegExp(OPENER, 'g');
   let done = 0;

@@ -44,6 +44,10 @@ describe('formulas', () => {
     ]);
   });
 
+  it('reads line breaks that are spelt out, and keeps \\neq', () => {
+    expect(formulas(String.raw`Solve\n\n\[\nx \neq 1\n\]`)).toEqual([String.raw`x \neq 1`]);
+  });
+
   it('leaves code alone', () => expect(formulas('`$a$` and\n```\n$b$\n```')).toEqual([]));
 
   it('typesets TeX that has no delimiters, without its label', () => {

@@ -36,7 +36,7 @@ function shelve(piece: Piece, shelf: Shelf): string {
 /** Reads light Markdown with TeX. Whatever it does not know stays as it was typed. */
 export function parseText(text: string): Block[] {
   const shelf = createShelf();
-  const prose = findFormulas(withoutTicketMarks(text).replace(/\r\n?/g, '\n'))
+  const prose = findFormulas(withoutTicketMarks(text))
     .map((piece) => shelve(piece, shelf))
     .join('');
   return readMarkdown(shelveLatexProse(prose, shelf), shelf);

@@ -25,6 +25,7 @@ export const TEXT_CSS = `
 .item + .item { margin-top: ${em(METRICS.itemGap)}; }
 .item > .text { flex: 1; min-width: 0; }
 .choices { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: ${em(METRICS.choiceGap)}; }
+.choices p { margin: 0; }
 .box { border: 0.5pt solid; padding: ${em(METRICS.padding)} ${em(1.5 * METRICS.padding)}; }`;
 
 function formulaHtml(tex: string, display: boolean): string {

@@ -2,7 +2,6 @@ import { Semaphore } from 'async-mutex';
 
 import { AppError } from '@/lib/errors/app-error';
 import type { Content, PictureContent } from '@/lib/paper/content';
-import { PAGE } from '@/lib/paper/page';
 import { scaledBy } from '@/lib/photos/limits';
 import { parseText } from '@/lib/text/parse-text';
 import { blocksToHtml } from '@/lib/text/to-html';
@@ -48,7 +47,7 @@ export async function drawContents(
 
   const texts = contents.filter((content) => content.kind === 'text');
   await mapInSlices(texts, (content) =>
-    finish(content, blocksToHtml(parseText(content.text), content.width / PAGE.fontSize)),
+    finish(content, blocksToHtml(parseText(content.text), content.width / content.fontSize)),
   );
 
   const pictures = contents.filter((content) => content.kind === 'picture');

@@ -21,6 +21,7 @@ export interface JobOptions extends Pick<Press, 'language' | 't'> {
 const entryRoom = (pageSize: Press['pageSize'], columns: number) => ({
   width: contentWidth(pageSize, columns),
   height: bodyHeight(pageSize) * TALLEST_ENTRY,
+  fontSize: PAGE.fontSize,
 });
 
 const jobOf = ({ title, pageSize }: Press, html: string): PrintJob => ({

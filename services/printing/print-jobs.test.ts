@@ -1,0 +1,71 @@
+import { addQuestion, createTestApp, mark, stubPhoto } from '@/dev/testing/test-app';
+import { defaultLayout } from '@/lib/paper/layout';
+import { getQuestion } from '@/services/questions/read-question';
+
+import { lastLookJob, paperJob } from './print-jobs';
+
+let app, options;
+beforeEach(async () => {
+  app = await createTestApp();
+  options = { t: (key) => key, language: 'en', onProgress: jest.fn() };
+});
+
+async function print(questionIds, layout) {
+  const draft = {
+    title: 'Mock',
+    questionIds,
+    photoIds: [],
+    layout: { ...defaultLayout(), ...layout },
+  };
+  return (await paperJob(app, draft, options)).html;
+}
+
+const full = {
+  title: 'TheTitle',
+  tags: ['TheTag'],
+  text: 'TheText',
+  answer: 'TheAnswer',
+  note: 'TheNote',
+  explanationText: 'TheExplanation',
+};
+const partsIn = (html) => html.match(/The[A-Z]\w+/g);
+
+it('gives nothing away unless the answers are asked for', async () => {
+  const id = await addQuestion(app, full);
+  expect(partsIn(await print([id]))).toEqual(['TheText']);
+  expect(partsIn(await print([id], { withAnswers: true }))).toEqual([
+    'TheText',
+    'TheAnswer',
+    'TheNote',
+    'TheExplanation',
+  ]);
+});
+
+it('puts notes and explanations on the last-look sheet', async () => {
+  const job = () => lastLookJob(app, { pageSize: 'letter', asPhotos: true }, options);
+  await expect(job()).rejects.toThrow('nothing');
+  await mark(app, await addQuestion(app, full), 'wrong');
+  const { html, page } = await job();
+  expect(partsIn(html)).toEqual(['TheAnswer', 'TheNote', 'TheExplanation']);
+  expect(html.match(/<img/g)).toHaveLength(1);
+  expect(page).toEqual({ width: 612, height: 792 });
+});
+
+it('stays under 15 MB with 80 photos that hardly compress, and reports progress', async () => {
+  app.printer.embedPicture = async (_, { width, height }) => 'A'.repeat(width * height);
+  const photo = { ...stubPhoto(), width: 2000, height: 2000 };
+  const ids = [];
+  while (ids.length < 40) ids.push(await addQuestion(app, { photo, explanationPhoto: photo }));
+
+  const html = await print(ids, { withAnswers: true });
+  expect(html.match(/<img/g)).toHaveLength(80);
+  expect(html.length).toBeLessThan(15e6);
+  expect(options.onProgress).toHaveBeenCalledTimes(80);
+  expect(options.onProgress).toHaveBeenLastCalledWith(1);
+});
+
+it('names the question whose photo is missing', async () => {
+  const ids = [await addQuestion(app), await addQuestion(app)];
+  await app.files.remove(app.notebook.imagePath((await getQuestion(app, ids[1])).photo.file));
+  await expect(print(ids)).rejects.toMatchObject({ problem: { values: { number: 2 } } });
+});
