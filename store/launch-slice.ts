@@ -7,8 +7,8 @@ const launchSlice = createSlice({
   name: 'launch',
   initialState: { fromOutside: false },
   reducers: { openedFromOutside: () => ({ fromOutside: true }) },
-  selectors: { selectOpenedFromOutside: ({ fromOutside }) => fromOutside },
 }).injectInto(rootReducer);
 
 export const { openedFromOutside } = launchSlice.actions;
-export const { selectOpenedFromOutside } = launchSlice.selectors;
+export const selectOpenedFromOutside = (state: object) =>
+  launchSlice.selectSlice(state).fromOutside;

@@ -22,10 +22,9 @@ const sharesSlice = createSlice({
       shares[payload.id] = payload.share;
     },
   },
-  selectors: { selectShare: (shares, id: string) => shares[id] },
 }).injectInto(rootReducer);
 
-export const { selectShare } = sharesSlice.selectors;
+export const selectShare = (state: object, id: string) => sharesSlice.selectSlice(state)[id];
 
 /** Resolves to the share's id, once its image is safely copied. */
 export const receiveShare =

@@ -51,6 +51,8 @@ installNativeModule('ExpoNotificationChannelManager', {
   },
 });
 
+installNativeModule('ExpoNotificationChannelGroupManager', {});
+
 installNativeModule('ExpoNotificationScheduler', {
   async scheduleNotificationAsync(id: string, content: object, trigger: object) {
     notifications.pending.set(id, { content, trigger });
