@@ -13,7 +13,6 @@ interface Colour {
 /** A small square of the picture, with the colour of its brightest part. */
 export interface Cell extends Colour {
   darkest: number;
-  mean: number;
 }
 
 export interface CellGrid extends Size {
@@ -26,7 +25,9 @@ interface Patch {
   touchesEdge: boolean;
 }
 
-const tintDifference = (a: Colour, b: Colour): number =>
+export const holdsPrint = (cell: Cell): boolean => cell.darkest < 0.8 * cell.level - 5;
+
+export const tintDifference = (a: Colour, b: Colour): number =>
   Math.abs(a.red / a.level - b.red / b.level) + Math.abs(a.blue / a.level - b.blue / b.level);
 
 const shadesInto = (a: Cell, b: Cell): boolean =>
@@ -56,7 +57,7 @@ function findPatches({ width, cells }: CellGrid): Patch[] {
   return patches;
 }
 
-function averageColour({ cells }: Patch): Colour {
+export function averageColour(cells: readonly Cell[]): Colour {
   const average = (key: keyof Colour) => sum(cells.map((cell) => cell[key])) / cells.length;
   return {
     red: average('red'),
@@ -72,10 +73,10 @@ function averageColour({ cells }: Patch): Colour {
  */
 export function findPaper(grid: CellGrid): Cell[] {
   const weightOf = ({ cells }: Patch) =>
-    sum(cells.map((cell) => cell.level * (cell.darkest < 0.75 * cell.level ? 5 : 1)));
+    sum(cells.map((cell) => cell.level * (holdsPrint(cell) ? 5 : 1)));
   const [sheet, ...others] = findPatches(grid)
     .filter((patch) => patch.cells.length >= 0.01 * grid.cells.length)
-    .map((patch) => ({ ...patch, weight: weightOf(patch), colour: averageColour(patch) }))
+    .map((patch) => ({ ...patch, weight: weightOf(patch), colour: averageColour(patch.cells) }))
     .sort((a, b) => b.weight - a.weight);
   if (!sheet) return [];
   const shaded = others.filter(

@@ -1,6 +1,13 @@
 import type { Bitmap } from './bitmap';
-import { findPaper, type Cell, type CellGrid } from './paper-cells';
-import { quantile } from './statistics';
+import {
+  averageColour,
+  findPaper,
+  holdsPrint,
+  tintDifference,
+  type Cell,
+  type CellGrid,
+} from './paper-cells';
+import { quantile, shareOf, sum } from './statistics';
 
 /** The longest side of the bitmap to estimate from. Pick its pixels; do not average them. */
 export const LIGHT_SAMPLE_SIDE = 400;
@@ -8,7 +15,9 @@ export const LIGHT_SAMPLE_SIDE = 400;
 export interface PaperLight {
   /** A small picture of the sheet as it would look with nothing on it. */
   blankSheet: Bitmap;
-  /** How bright the darkest print is, as a share of the paper beside it. */
+  /** How bright the dark specks of the paper's grain are, as a share of the paper. */
+  grainLevel: number;
+  /** The same for the darkest print. */
   inkLevel: number;
 }
 
@@ -18,14 +27,12 @@ function measureCell({ width, height, data }: Bitmap, column: number, row: numbe
   const pixels: number[] = [];
   let brightest = 0;
   let darkest = Infinity;
-  let total = 0;
   for (let y = row * CELL; y < Math.min(height, (row + 1) * CELL); y++) {
     const end = (y * width + Math.min(width, (column + 1) * CELL)) * 4;
     for (let i = (y * width + column * CELL) * 4; i < end; i += 4) {
       const level = data[i]! + data[i + 1]! + data[i + 2]!;
       if (level > brightest) brightest = level;
       if (level < darkest) darkest = level;
-      total += level;
       pixels.push(i);
     }
   }
@@ -47,7 +54,6 @@ function measureCell({ width, height, data }: Bitmap, column: number, row: numbe
     blue: blue / count,
     level: (red + green + blue) / count / 3 + 1,
     darkest: darkest / 3,
-    mean: total / pixels.length / 3,
   };
 }
 
@@ -102,20 +108,38 @@ function paintBlankSheet({ width, height, cells }: CellGrid, paper: Set<Cell>): 
   return { width, height, data };
 }
 
-/** Only a screen or a corrected scan has the very same level from one cell to the next. */
-function isEvenAlready(paper: readonly Cell[]): boolean {
-  const usual = quantile(
-    paper.map((cell) => cell.level),
-    0.5,
+/** False for a picture of something else, whose smoothest part may be a sky or a wall. */
+function isSheet(paper: readonly Cell[], { cells }: CellGrid): boolean {
+  if (paper.length < 0.2 * cells.length) return false;
+  const usual = averageColour(paper);
+  const channels = [usual.red, usual.green, usual.blue];
+  return (
+    Math.min(...channels) > 0.35 * Math.max(...channels) &&
+    shareOf(paper, (cell) => tintDifference(cell, usual) < 0.2) > 0.85 &&
+    paper.filter(holdsPrint).length >= 0.25 * cells.filter(holdsPrint).length
   );
-  return paper.filter((cell) => Math.abs(cell.level - usual) <= 2.5).length >= 0.95 * paper.length;
+}
+
+/** Only a screen or a corrected scan has a few exact levels, free of noise, in all its blanks. */
+function isEvenAlready(blanks: readonly Cell[]): boolean {
+  const counts = new Array<number>(257).fill(0);
+  for (const { level, darkest } of blanks) {
+    if (level > 252) counts[256]!++;
+    else if (level - darkest < 2.5) counts[Math.round(level)]!++;
+  }
+  return sum(counts.sort((a, b) => b - a).slice(0, 3)) > 0.9 * blanks.length;
 }
 
 /** How the paper is lit, or null for a picture that evening out would not improve. */
 export function estimatePaperLight(bitmap: Bitmap): PaperLight | null {
   const grid = measureCells(bitmap);
   const paper = findPaper(grid);
-  if (paper.length < 0.15 * grid.cells.length || isEvenAlready(paper)) return null;
-  const print = paper.map((cell) => cell.darkest / cell.level).filter((share) => share < 0.75);
-  return { blankSheet: paintBlankSheet(grid, new Set(paper)), inkLevel: quantile(print, 0.1) };
+  const blanks = paper.filter((cell) => cell.darkest > cell.level - 14);
+  if (!isSheet(paper, grid) || isEvenAlready(blanks)) return null;
+  const depths = (cells: Cell[]) => cells.map((cell) => cell.darkest / cell.level);
+  return {
+    blankSheet: paintBlankSheet(grid, new Set(paper)),
+    grainLevel: quantile(depths(paper.filter((cell) => !holdsPrint(cell))), 0.2),
+    inkLevel: quantile(depths(paper.filter(holdsPrint)), 0.1),
+  };
 }

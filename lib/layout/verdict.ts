@@ -4,10 +4,14 @@ import { isLettering } from './marks';
 import type { Page } from './page';
 import { shareOf, sum } from './statistics';
 
-/** False for a sideways page and for a picture of something else, where few marks form lines. */
+/** False for a picture of something else, where few marks form lines, and for a sideways page. */
 export function looksLikeText({ marks, sentences, unit }: Page): boolean {
   const lettering = marks.filter((mark) => !mark.isColoured && isLettering(mark, unit));
-  return sum(sentences.map((line) => line.marks.length)) >= 0.2 * lettering.length;
+  const spaces = sentences.flatMap((line) =>
+    line.marks.slice(1).map((mark, i) => mark.left - line.marks[i]!.right),
+  );
+  // Sideways, letters of neighbouring lines can line up, but none is as close as within a word.
+  return spaces.length >= 0.18 * lettering.length && quantile(spaces, 0.3) < 0.42 * unit;
 }
 
 /** Lines start level with one another and end where they will, unless the page is upside down. */

@@ -10,17 +10,15 @@ import {
 } from '@shopify/react-native-skia';
 
 import { AppError } from '@/lib/errors/app-error';
-import type { Size } from '@/lib/geometry/shapes';
+import { clamp } from '@/lib/geometry/shapes';
 import type { Bitmap } from '@/lib/layout/bitmap';
 import { estimatePaperLight, LIGHT_SAMPLE_SIDE, type PaperLight } from '@/lib/layout/paper-light';
 import { shrunkToFit } from '@/lib/photos/limits';
 
 import { drawToImage, readBitmap, sizeOf, withImage } from './raster';
 
-/** Anything this close to the paper's brightness turns white, which takes the grain with it. */
-const WHITE_POINT = 0.93;
 /** Print paler than this, as in a dim or soft photo, is darkened. */
-const PALE_INK = 0.25;
+const PALE_INK = 0.3;
 
 export function opaqueImage({ width, height, data }: Bitmap): SkImage {
   const bytes = Skia.Data.fromBytes(new Uint8Array(data.buffer, data.byteOffset, data.length));
@@ -41,24 +39,35 @@ export function measureLight(image: SkImage): PaperLight | null {
   return estimatePaperLight(withImage(sample, readBitmap));
 }
 
-/** Divides the canvas by the blank sheet. Colour dodge divides by the inverse of what is drawn. */
-export function evenOutLight(canvas: SkCanvas, size: Size, { blankSheet, inkLevel }: PaperLight) {
-  const data = blankSheet.data.map((level, i) => (i % 4 === 3 ? 255 : 255 - WHITE_POINT * level));
+function blendOver(canvas: SkCanvas, picture: SkImage, small: Bitmap, mode: BlendMode) {
   const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.ColorDodge);
-  withImage(opaqueImage({ ...blankSheet, data }), (inverse) =>
+  paint.setBlendMode(mode);
+  withImage(opaqueImage(small), (image) =>
     canvas.drawImageRectOptions(
-      inverse,
-      Skia.XYWHRect(0, 0, blankSheet.width, blankSheet.height),
-      Skia.XYWHRect(0, 0, size.width, size.height),
+      image,
+      Skia.XYWHRect(0, 0, small.width, small.height),
+      Skia.XYWHRect(0, 0, picture.width(), picture.height()),
       FilterMode.Linear,
       MipmapMode.None,
       paint,
     ),
   );
   paint.dispose();
+}
+
+/** Divides the picture by the blank sheet. Colour dodge divides by the inverse of what is drawn. */
+export function evenOutLight(canvas: SkCanvas, picture: SkImage, light: PaperLight): void {
+  const { blankSheet, grainLevel, inkLevel } = light;
+  // Just low enough to turn the grain white, since faint lines fade by as much.
+  const white = clamp(grainLevel, 0.9, 0.965);
+  const data = blankSheet.data.map((level, i) => (i % 4 === 3 ? 255 : 255 - white * level));
+  blendOver(canvas, picture, { ...blankSheet, data }, BlendMode.ColorDodge);
 
   if (inkLevel <= PALE_INK) return;
   const range = 1 - Math.min(0.3, 0.6 * inkLevel);
   canvas.drawColor(Float32Array.of(range, range, range, 1), BlendMode.ColorBurn);
+}
+
+export function restoreLight(canvas: SkCanvas, picture: SkImage, light: PaperLight): void {
+  blendOver(canvas, picture, light.blankSheet, BlendMode.Modulate);
 }

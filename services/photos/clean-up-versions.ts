@@ -1,6 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { NO_EDITS } from '@/lib/photos/photo-edits';
 import type { Switches } from '@/lib/retouch/retouching';
 import type { FileStore } from '@/services/files/file-store';
 
@@ -9,28 +8,22 @@ import { decodeImage } from './raster';
 
 /** A picture under each setting of the two switches. Each is made once, when first asked for. */
 export interface Versions {
-  original: SkImage;
   under(switches: Switches): SkImage;
   dispose(): void;
 }
 
 export async function openVersions(files: FileStore, path: string): Promise<Versions> {
   const original = decodeImage(await files.read(path));
-  let cleaned: SkImage | undefined;
-  const faded = new Map<SkImage, SkImage>();
+  const made = new Map<string, SkImage>();
   return {
-    original,
     under({ cleanUp, fadePen }) {
-      const base = cleanUp
-        ? (cleaned ??= applyEdits(original, { ...NO_EDITS, cleanUp }))
-        : original;
-      if (!fadePen) return base;
-      const image = faded.get(base) ?? applyEdits(base, { ...NO_EDITS, fadePen });
-      faded.set(base, image);
+      const key = `${cleanUp} ${fadePen}`;
+      const image = made.get(key) ?? applyEdits(original, { cleanUp, fadePen, covers: [] });
+      made.set(key, image);
       return image;
     },
     dispose() {
-      for (const image of new Set([original, cleaned, ...faded.values()])) image?.dispose();
+      for (const image of new Set([original, ...made.values()])) image.dispose();
     },
   };
 }

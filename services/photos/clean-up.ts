@@ -3,7 +3,7 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { PhotoEdits } from '@/lib/photos/photo-edits';
 
 import { drawCovers } from './clean-up-covers';
-import { evenOutLight, measureLight, opaqueImage } from './clean-up-light';
+import { evenOutLight, measureLight, opaqueImage, restoreLight } from './clean-up-light';
 import { fadePen } from './clean-up-pen';
 import { drawToImage, readBitmap, sizeOf, withImage } from './raster';
 
@@ -25,12 +25,14 @@ function applyStep(image: SkImage, step: Step): SkImage {
  * otherwise a new image, which the caller disposes of.
  */
 export function applyEdits(image: SkImage, edits: PhotoEdits): SkImage {
-  const size = sizeOf(image);
-  const light = edits.cleanUp && measureLight(image);
+  const { cleanUp, covers } = edits;
+  // Pen can be told from paper only in even light, so fading alone takes the light out and back.
+  const light = (cleanUp || edits.fadePen) && measureLight(image);
   const steps: Step[] = [];
-  if (light) steps.push((canvas) => evenOutLight(canvas, size, light));
+  if (light) steps.push((canvas, picture) => evenOutLight(canvas, picture, light));
   if (edits.fadePen) steps.push(fadePen);
-  if (edits.covers.length > 0) steps.push((canvas) => drawCovers(canvas, edits.covers, size.width));
+  if (light && !cleanUp) steps.push((canvas, picture) => restoreLight(canvas, picture, light));
+  if (covers.length > 0) steps.push((canvas) => drawCovers(canvas, covers, image.width()));
 
   return steps.reduce(
     (before, step) =>
