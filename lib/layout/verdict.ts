@@ -2,7 +2,7 @@ import type { Block } from './blocks';
 import { boxAround, heightOf, isCentredIn, widthOf } from './box';
 import { isLettering } from './marks';
 import type { Page } from './page';
-import { shareOf, sum } from './statistics';
+import { quantile, shareOf } from './statistics';
 
 /** False for a picture of something else, where few marks form lines, and for a sideways page. */
 export function looksLikeText({ marks, sentences, unit }: Page): boolean {
