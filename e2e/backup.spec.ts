@@ -40,7 +40,7 @@ test('back up, wipe and restore gives the same notebook', async ({ page }) => {
   await expect(text(page, 'No questions yet')).toBeVisible();
 
   await chooseToRestore(page, backup);
-  await expect(page.getByRole('dialog')).toContainText('holds 6 questions');
+  await expect(page.getByRole('dialog')).toContainText(/In the backup\s*6 questions/);
   await expectAccessible(page);
   await answerDialog(page, 'Restore');
   await expect(shown(page, 'due-count')).toBeVisible();
@@ -68,7 +68,7 @@ test('a file that is refused, or a restore that is declined, changes nothing', a
     await answerDialog(page, 'Close');
   }
   await chooseToRestore(page, backup);
-  await expect(page.getByRole('dialog')).toContainText('replace the 3 questions');
+  await expect(page.getByRole('dialog')).toContainText(/On this device\s*3 questions/);
   await answerDialog(page, 'Cancel');
 
   await page.goto('/library');

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 
+import { RestoreDialog } from './RestoreDialog';
 import type { Job, JobProgress } from './useJob';
 
-export function JobDialog({ job: { progress, notice, setNotice } }: { job: Job }) {
+export function JobDialog({ job: { progress, offer, notice, setNotice } }: { job: Job }) {
   const { t } = useTranslation();
   if (progress) return <ProgressDialog {...progress} />;
+  if (offer) return <RestoreDialog {...offer} />;
   if (!notice) return null;
 
   const close = () => setNotice(null);

@@ -13,6 +13,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useRestart } from '@/hooks/useRestart';
 import { useServices } from '@/hooks/useServices';
+import { describeOpenFailure } from '@/lib/backup/open-failure';
 import { setNotebookAside, shareDatabase } from '@/services/notebook/recovery';
 
 import { JobDialog } from './JobDialog';
@@ -52,7 +53,11 @@ export function RecoveryScreen({ error }: { error: unknown }) {
           >
             <Button variant="primary" icon="retry" label={t('common.retry')} onPress={retry} />
           </EmptyState>
-          <Banner icon="info" tone="error" message={errorText(error)} />
+          <Banner
+            icon="info"
+            tone="error"
+            message={errorText({ problem: describeOpenFailure(error) })}
+          />
           <SettingsCard>
             <ListRow
               icon="share"

@@ -130,6 +130,7 @@ export async function backUp(app: AppContext, watcher: Watcher = {}): Promise<Ba
       },
     );
   });
-  await updateSettings(app, { lastBackupAt: createdAt });
+  // A device that is too full to note the date has still made a good backup.
+  await updateSettings(app, { lastBackupAt: createdAt }).catch(() => undefined);
   return report;
 }

@@ -12,6 +12,7 @@ import { describeError } from '@/lib/errors/describe-error';
 import { sessions } from '@/services/database/schema/sessions';
 import { gradePaper } from '@/services/papers/grading';
 import { deleteQuestions } from '@/services/questions/delete-questions';
+import { renameTag } from '@/services/questions/manage-tags';
 import { setQuestionPhoto, updateQuestion } from '@/services/questions/update-question';
 import { saveResult, takeBackResult } from '@/services/review/marking';
 
@@ -40,6 +41,7 @@ const ACTIONS = {
     updateQuestion(app, { id: ids.integral, changes: { title: 'Edited', tags: ['other'] } }),
   'replacing a photo': (app) =>
     setQuestionPhoto(app, { id: ids.integral, role: 'question', photo: stubPhoto(9) }),
+  'merging tags': (app) => renameTag(app, { from: 'calculus', to: '적분' }),
   result: (app) => saveResult(app, sessionOf(app, ids.similar, 'correct')),
   'undoing a result': (app) => takeBackResult(app, ids.lastSession),
   grading: (app) =>
