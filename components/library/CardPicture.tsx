@@ -8,17 +8,24 @@ import type { Card } from '@/services/questions/cards';
 
 interface Props {
   card: Pick<Card, 'thumbnail' | 'excerpt'>;
+  /** For a row, where there is room for less text. */
+  small?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The whole question on white: its thumbnail, or how its text begins. */
-export function CardPicture({ card, style }: Props) {
+export function CardPicture({ card, small, style }: Props) {
   return (
     <View style={[styles.paper, style]}>
       {card.thumbnail ? (
         <StoredImage name={card.thumbnail} style={styles.image} />
       ) : (
-        <AppText variant="caption" color="onPaper" numberOfLines={5} style={styles.text}>
+        <AppText
+          variant={small ? 'micro' : 'caption'}
+          color="onPaper"
+          numberOfLines={small ? 4 : 5}
+          style={styles.text}
+        >
           {plainPreview(card.excerpt ?? '')}
         </AppText>
       )}

@@ -28,7 +28,7 @@ export function Loading() {
 
 interface Props<Data> {
   query: { data?: Data; error?: unknown; refetch(): unknown };
-  children(data: Data): ReactNode;
+  children(data: Data & (object | null)): ReactNode;
 }
 
 /** A query's loading and error states. Its content stays on screen while it reloads. */

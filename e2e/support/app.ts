@@ -23,7 +23,7 @@ export const answerDialog = (page: Page, name: string) =>
 /** Opens Today on a sample notebook of `count` questions. */
 export async function openSample(page: Page, count: number): Promise<void> {
   await page.goto(`/?sample=${count}`);
-  await page.getByTestId('due-count').waitFor({ timeout: 600_000 });
+  await page.getByTestId('due-count').waitFor({ timeout: 90_000 + count * 30 });
 }
 
 /** Moves the preview's clock forward, as the dev menu does. */

@@ -8,10 +8,10 @@ export const GEMINI_HOST = 'generativelanguage.googleapis.com';
 /** Every test also fails on a console error, and on a request to any host but Gemini's. */
 export const test = base.extend<{ watchdog: void }>({
   watchdog: [
-    async ({ context, baseURL = '' }, runTest) => {
+    async ({ context, baseURL }, runTest) => {
       const faults: string[] = [];
       // Blob and data URLs have no host.
-      const ownHosts = ['', new URL(baseURL).host, GEMINI_HOST];
+      const ownHosts = ['', new URL(String(baseURL)).host, GEMINI_HOST];
       context.on('weberror', (fault) => faults.push(String(fault.error().stack)));
       context.on('console', (message) => {
         // The browser itself logs each failed request, and some tests make Gemini's fail.

@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { REPORT_TRIGGERS } from '@/services/report/count-triggers';
+
 import type { Connection } from './connection';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
@@ -31,6 +33,7 @@ export async function prepareDatabase(connection: Connection): Promise<Database>
   try {
     await connection.execute(TUNING);
     await migrate(connection);
+    await connection.execute(REPORT_TRIGGERS);
   } catch (error) {
     await connection.close();
     throw error;
