@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type FlatList, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
@@ -49,7 +48,7 @@ export function QuestionBrowser({
   ...grid
 }: Props) {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<number>>(null);
+  const list = useRef<FlatList<number>>(null);
   const searchField = useRef<TextInput>(null);
   const [step, setStep] = useState(0);
   const found = useCardPageQuery({ ...query, ...sliceAround(step) }, useWhileFocused());

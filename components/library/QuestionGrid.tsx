@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
 import { useScopeColor } from '@/hooks/useScopeColor';
@@ -11,6 +10,8 @@ import type { CardPage } from '@/services/questions/find-questions';
 import { QuestionCard } from './QuestionCard';
 
 const CAPTION_HEIGHT = 60;
+/** The least that the tab bar, search and filters take from the window. */
+const CONTROLS_HEIGHT = 180;
 
 export interface GridProps {
   /** Leave it out where cards are not being selected. */
@@ -24,11 +25,11 @@ interface Props extends GridProps {
   page: CardPage;
   /** Reports the position of the first card in view. */
   onScrollTo(position: number): void;
-  ref: Ref<FlashListRef<number>>;
+  ref: Ref<FlatList<number>>;
 }
 
 function useGridShape() {
-  const { width, gutter, isPhone, fontScale } = useWindowSize();
+  const { width, height: windowHeight, gutter, isPhone, fontScale } = useWindowSize();
   return useMemo(() => {
     const [narrowest, gap] = isPhone ? [160, space.sm] : [230, space.lg];
     const room = Math.min(width, size.page) - 2 * gutter + gap;
@@ -37,9 +38,10 @@ function useGridShape() {
     return {
       columns,
       rowHeight: height + gap,
+      rowsInView: Math.ceil((windowHeight - CONTROLS_HEIGHT) / (height + gap)),
       row: { height: height + gap, paddingBottom: gap, gap },
     };
-  }, [fontScale, gutter, isPhone, width]);
+  }, [fontScale, gutter, isPhone, width, windowHeight]);
 }
 
 /** Lays out the whole result, while holding only the page of cards around the scroll position. */
@@ -52,7 +54,7 @@ export function QuestionGrid({
   bottomPadding,
   ref,
 }: Props) {
-  const { columns, rowHeight, row } = useGridShape();
+  const { columns, rowHeight, rowsInView, row } = useGridShape();
   const scopeColor = useScopeColor();
   const rowCount = Math.ceil(page.total / columns);
   const rows = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount]);
@@ -82,8 +84,9 @@ export function QuestionGrid({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={ref}
+      testID="question-grid"
       data={rows}
       renderItem={({ index }) => (
         <View style={[styles.row, row]}>
@@ -93,7 +96,12 @@ export function QuestionGrid({
       onScroll={({ nativeEvent }) =>
         onScrollTo(Math.floor(nativeEvent.contentOffset.y / rowHeight) * columns)
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={String}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      initialNumToRender={rowsInView}
+      maxToRenderPerBatch={rowsInView}
+      windowSize={3}
+      scrollEventThrottle={32}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomPadding }}
     />

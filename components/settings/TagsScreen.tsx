@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { TagNameDialog } from '@/components/library/TagNameDialog';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -53,10 +52,9 @@ function TagList({ tags }: { tags: Label[] }) {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={tags}
         keyExtractor={({ name }) => name}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         renderItem={({ item }) => (
           <ListRow
