@@ -19,12 +19,12 @@ import { useSettingsQuery } from '@/store/settings-api';
 
 export function ExamSettings() {
   return (
-    <Loaded query={useSettingsQuery(undefined)}>{(settings) => <ExamForm {...settings} />}</Loaded>
+    <Loaded query={useSettingsQuery()}>{(settings) => <ExamForm settings={settings} />}</Loaded>
   );
 }
 
 /** Like every setting, each change is saved as it is made. */
-function ExamForm({ examName, examDay }: Settings) {
+function ExamForm({ settings: { examName, examDay } }: { settings: Settings }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useDateTimePicker();
   const { showError } = useToast();
@@ -66,7 +66,9 @@ function ExamForm({ examName, examDay }: Settings) {
           onChange={(day) => save({ examDay: day }).unwrap().catch(showError)}
         />
       </ListRow>
-      {examDay ? <ListRow destructive label={t('exam.settings.clear')} onPress={clear} /> : null}
+      {examDay ? (
+        <ListRow destructive icon="trash" label={t('exam.settings.clear')} onPress={clear} />
+      ) : null}
     </SettingsCard>
   );
 }

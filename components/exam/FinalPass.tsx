@@ -12,8 +12,8 @@ import { useLazyFinalPassQueueQuery } from '@/store/progress-api';
 
 function stateOf({ today, doneToday, remaining }: FinalPass) {
   if (today > 0) return 'offer';
-  if (remaining === 0) return 'covered';
-  return doneToday > 0 ? 'done' : 'full';
+  if (doneToday > 0) return 'done';
+  return remaining === 0 ? 'covered' : 'full';
 }
 
 export function FinalPassStatus({ pass }: { pass: FinalPass }) {
@@ -39,7 +39,7 @@ export function FinalPassButton() {
   const startReview = useStartReview();
   const [loadQueue] = useLazyFinalPassQueueQuery();
   const [start] = useAction(async () =>
-    startReview({ kind: 'picked', ids: await loadQueue(undefined).unwrap() }),
+    startReview({ kind: 'picked', ids: await loadQueue().unwrap() }),
   );
   return (
     <Button icon="flag" label={t('exam.finalPass.start')} onPress={start} style={styles.button} />

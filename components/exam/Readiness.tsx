@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LastLookButton } from '@/components/paper/LastLookButton';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { ShareBar } from '@/components/ui/ShareBar';
@@ -42,6 +43,7 @@ export function Readiness({ scopes }: { scopes: ScopeReadiness[] }) {
           </View>
         )}
       </ShortList>
+      <LastLookButton style={styles.lastLook} />
     </Panel>
   );
 }
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.sm,
   },
+  lastLook: { marginTop: space.sm },
   name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function ForestPicture({ trees, style, testID, children }: Props) {
   return (
     <View onLayout={measure} style={[styles.frame, style]}>
       {size && (
-        <View aria-hidden testID={testID} style={StyleSheet.absoluteFill}>
+        <View testID={testID} style={StyleSheet.absoluteFill}>
           <Landscape trees={trees} {...size} />
         </View>
       )}
@@ -40,7 +40,7 @@ const Landscape = memo(function Landscape({ trees, width, height }: Pick<Props, 
   const scenery = drawScenery(width, height);
   const hills = plantHills(trees, width, height);
   return (
-    <Svg width={width} height={height}>
+    <Svg aria-hidden width={width} height={height}>
       <Backdrop scenery={scenery} />
       {hills.map(({ outline }, index) => (
         <Path key={index} d={outline} fill={landscape.hills[index]} />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withDelay,
   withSpring,
@@ -32,7 +31,7 @@ export function GrowingTree({ gained }: { gained: number }) {
   const month = monthOf(useToday());
   return (
     <View style={styles.box}>
-      <Loaded query={useForestQuery(undefined)}>
+      <Loaded query={useForestQuery()}>
         {(forest) => {
           const tree = treeOf(forest, month);
           const { reviews, stage } = tree;
@@ -59,7 +58,8 @@ export function GrowingTree({ gained }: { gained: number }) {
 }
 
 function Growth({ tree: { month, stage }, before }: { tree: ForestMonth; before: Stage }) {
-  const growth = useSharedValue(useReducedMotion() ? 1 : 0);
+  const growth = useSharedValue(0);
+  // Under the system's reduced motion, Reanimated jumps straight to the end.
   useEffect(() => growth.set(withDelay(PAUSE_MS, withSpring(1, GROWTH))), [growth]);
 
   const isNewStage = stage > before;

@@ -5,12 +5,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { size, space } from '@/constants/theme';
 import { useDates } from '@/hooks/useDates';
+import { useToday } from '@/hooks/useToday';
 import { useWindowSize } from '@/hooks/useWindowSize';
+import { monthOf } from '@/lib/calendar/day';
+import { shiftMonth } from '@/lib/calendar/month-grid';
 import { totalReviews, type ForestMonth } from '@/lib/forest/months';
+import { speciesOf } from '@/lib/forest/species';
 import { reviewsToNextStage } from '@/lib/forest/stage';
 
 import { TreePicture } from './TreePicture';
 
+const PICTURE_SIZE = 96;
 const NARROWEST_CELL = 112;
 /** Those that divide a year evenly. */
 const COLUMN_COUNTS = [6, 4, 3, 2];
@@ -21,6 +26,15 @@ export function YearOfTrees({ year, trees }: { year: string; trees: ForestMonth[
   const { width, fontScale, gutter } = useWindowSize();
   const room = (Math.min(width, size.page) - 2 * gutter) / (NARROWEST_CELL * fontScale);
   const columns = COLUMN_COUNTS.find((count) => count <= room) ?? 1;
+  const cell = [styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` as const }];
+  // The months still to come fill out the last row as bare plots.
+  const latest = trees.reduce(
+    (last, { month }) => (month > last ? month : last),
+    monthOf(useToday()),
+  );
+  const plots = Array.from({ length: columns - 1 - ((trees.length - 1) % columns) }, (_, index) =>
+    shiftMonth(latest, index + 1),
+  ).filter((month) => month.startsWith(year));
 
   const total = (
     <AppText variant="small" color="textMuted">
@@ -33,13 +47,8 @@ export function YearOfTrees({ year, trees }: { year: string; trees: ForestMonth[
         {trees.map(({ month, stage, reviews }) => {
           const left = reviewsToNextStage(reviews);
           return (
-            <View
-              key={month}
-              accessible
-              testID="forest-month"
-              style={[styles.cell, { width: `${100 / columns - 0.01}%` }]}
-            >
-              <TreePicture month={month} stage={stage} size={96} />
+            <View key={month} accessible testID="forest-month" style={cell}>
+              <TreePicture month={month} stage={stage} size={PICTURE_SIZE} />
               <AppText variant="action" centered>
                 {dates.format(month, 'monthName')} · {t(`forest.stages.${stage}`)}
               </AppText>
@@ -51,6 +60,19 @@ export function YearOfTrees({ year, trees }: { year: string; trees: ForestMonth[
             </View>
           );
         })}
+        {plots.map((month) => (
+          <View key={month} accessible style={cell}>
+            <View style={styles.faint}>
+              <TreePicture month={month} stage={0} size={PICTURE_SIZE} />
+            </View>
+            <AppText variant="small" color="textMuted" centered>
+              {dates.format(month, 'monthName')}
+            </AppText>
+            <AppText variant="caption" color="textMuted" centered>
+              {t(`forest.species.${speciesOf(month).name}`)}
+            </AppText>
+          </View>
+        ))}
       </View>
     </Panel>
   );
@@ -58,5 +80,6 @@ export function YearOfTrees({ year, trees }: { year: string; trees: ForestMonth[
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, marginHorizontal: -space.md },
+  faint: { opacity: 0.5 },
   cell: { alignItems: 'center', gap: 2 },
 });

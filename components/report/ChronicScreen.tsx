@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { LastLookButton } from '@/components/paper/LastLookButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -55,6 +55,7 @@ export function ChronicScreen() {
       <AppText variant="small" color="textSecondary" style={styles.rule}>
         {t('report.chronic.rule')}
       </AppText>
+      <LastLookButton pill />
     </View>
   );
 
@@ -69,19 +70,22 @@ export function ChronicScreen() {
               message={t('report.chronic.rule')}
             />
           ) : (
-            <View style={styles.list}>
-              <FlashList
-                key={columns}
-                data={cards}
-                numColumns={columns}
-                keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <ChronicRow card={item} color={colorOf(item.scope)} />}
-                ListHeaderComponent={intro}
-                onEndReached={() => cards.length < total && setLimit(cards.length * 2)}
-                onEndReachedThreshold={1}
-                contentContainerStyle={{ paddingBottom }}
-              />
-            </View>
+            <FlatList
+              style={styles.list}
+              key={columns}
+              data={cards}
+              numColumns={columns}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <View style={{ width: `${100 / columns}%` }}>
+                  <ChronicRow card={item} color={colorOf(item.scope)} />
+                </View>
+              )}
+              ListHeaderComponent={intro}
+              onEndReached={() => cards.length < total && setLimit(cards.length * 2)}
+              onEndReachedThreshold={1}
+              contentContainerStyle={{ paddingBottom }}
+            />
           )
         }
       </Loaded>

@@ -37,6 +37,7 @@ export function QuestionRow({
       style={[styles.row, style]}
     >
       <CardPicture
+        small
         card={card}
         style={[styles.picture, { width: pictureWidth, borderColor: color }]}
       />

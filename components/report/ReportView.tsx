@@ -49,15 +49,18 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
       </>
     );
   }
+  // Readiness goes under the shorter column.
+  const hasFewTags = report.others.length === 0;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
         {weaknesses}
         {otherTags}
+        {hasFewTags && readiness}
       </View>
       <View style={styles.column}>
         {patterns}
-        {readiness}
+        {!hasFewTags && readiness}
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { colors, space } from '@/constants/theme';
 import { useDates } from '@/hooks/useDates';
-import type { Trend } from '@/lib/report/trend';
+import type { DayTally, Trend } from '@/lib/report/trend';
 import { percent, REPORT_DAYS, wrongRate, type Tally } from '@/lib/report/weakness';
 
 const TALLEST_BAR = 84;
@@ -19,7 +19,6 @@ const VERDICT_COLORS = {
 
 export function WeeklyTrend({ trend, overall }: { trend: Trend; overall: Tally }) {
   const { t } = useTranslation();
-  const dates = useDates();
   const { weeks, verdict, points } = trend;
   const highest = Math.max(0.1, ...weeks.map(wrongRate));
 
@@ -33,44 +32,64 @@ export function WeeklyTrend({ trend, overall }: { trend: Trend; overall: Tally }
       <AppText variant="caption" color={VERDICT_COLORS[verdict]}>
         {t(`report.trend.${verdict}`, { points })}
       </AppText>
-      <View style={styles.chart}>
-        {weeks.map((week, index) => {
-          const { day, wrong, total } = week;
-          const isLatest = index === weeks.length - 1;
-          const counts =
-            total > 0 ? t('report.wrongOf', { wrong, total }) : t('report.trend.noReviews');
-          const small = {
-            variant: 'micro',
-            color: isLatest ? 'text' : 'textMuted',
-            maxFontSizeMultiplier: 1.1,
-          } as const;
-          return (
-            <View
-              key={day}
-              accessible
-              role="img"
-              aria-label={`${t('report.trend.week', { date: dates.format(day, 'day') })}, ${counts}`}
-              style={styles.week}
-            >
-              <AppText {...small}>{total > 0 ? percent(wrongRate(week)) : '–'}</AppText>
-              <View
-                style={[
-                  styles.bar,
-                  isLatest && styles.latest,
-                  { height: 2 + (wrongRate(week) / highest) * TALLEST_BAR },
-                ]}
-              />
-              <AppText {...small}>
-                {t('report.trend.axis', {
-                  month: Number(day.slice(5, 7)),
-                  date: Number(day.slice(8)),
-                })}
-              </AppText>
-            </View>
-          );
-        })}
-      </View>
+      {weeks.some(({ total }) => total > 0) && (
+        <View style={styles.chart}>
+          {weeks.map((week) => (
+            <WeekBar
+              key={week.day}
+              week={week}
+              highest={highest}
+              isLatest={week === weeks.at(-1)}
+            />
+          ))}
+        </View>
+      )}
     </Panel>
+  );
+}
+
+function WeekBar({
+  week,
+  highest,
+  isLatest,
+}: {
+  week: DayTally;
+  highest: number;
+  isLatest: boolean;
+}) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { day, wrong, total } = week;
+
+  const counts = total > 0 ? t('report.wrongOf', { wrong, total }) : t('report.trend.noReviews');
+  const small = {
+    variant: 'micro',
+    color: isLatest ? 'text' : 'textMuted',
+    maxFontSizeMultiplier: 1.1,
+  } as const;
+  return (
+    <View
+      key={day}
+      accessible
+      role="img"
+      aria-label={`${t('report.trend.week', { date: dates.format(day, 'day') })}, ${counts}`}
+      style={styles.week}
+    >
+      <AppText {...small}>{total > 0 ? percent(wrongRate(week)) : '–'}</AppText>
+      <View
+        style={[
+          styles.bar,
+          isLatest && styles.latest,
+          { height: 2 + (wrongRate(week) / highest) * TALLEST_BAR },
+        ]}
+      />
+      <AppText {...small}>
+        {t('report.trend.axis', {
+          month: Number(day.slice(5, 7)),
+          date: Number(day.slice(8)),
+        })}
+      </AppText>
+    </View>
   );
 }
 

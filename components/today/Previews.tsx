@@ -1,37 +1,47 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { QuestionCard } from '@/components/library/QuestionCard';
 import { space } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import type { Card } from '@/services/questions/cards';
+
+const PLACES = 3;
+
+const open = ({ id }: Card) => router.navigate(`/question/${id}`);
 
 interface Props {
   cards: Card[];
-  /** How many fit in the row. */
-  places: number;
   colorOf(scope: string): string;
 }
 
-/** The head of a queue. */
-export function Previews({ cards, places, colorOf }: Props) {
+/** The head of a queue. On a phone it scrolls sideways, so that the cards stay readable. */
+export function Previews({ cards, colorOf }: Props) {
+  const { isPhone } = useWindowSize();
   if (cards.length === 0) return null;
-  return (
-    <View style={styles.row}>
-      {cards.slice(0, places).map((card) => (
-        <View key={card.id} style={[styles.place, { width: `${100 / places}%` }]}>
-          <QuestionCard
-            testID="queue-preview"
-            card={card}
-            color={colorOf(card.scope)}
-            onPress={() => router.navigate(`/question/${card.id}`)}
-          />
-        </View>
-      ))}
+
+  const places = cards.slice(0, PLACES).map((card) => (
+    <View key={card.id} style={[styles.place, isPhone && styles.fixed]}>
+      <QuestionCard
+        testID="queue-preview"
+        card={card}
+        color={colorOf(card.scope)}
+        onPress={open}
+        style={styles.card}
+      />
     </View>
+  ));
+  if (!isPhone) return <View style={styles.row}>{places}</View>;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
+      {places}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -space.xs },
-  place: { paddingHorizontal: space.xs },
+  row: { flexGrow: 1, flexDirection: 'row', marginHorizontal: -space.xs },
+  place: { width: `${100 / PLACES}%`, paddingHorizontal: space.xs },
+  fixed: { width: 232 },
+  card: { flexGrow: 1 },
 });

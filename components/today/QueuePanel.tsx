@@ -19,7 +19,7 @@ import { DueCount } from './DueCount';
 import { Previews } from './Previews';
 
 /** What is due and the way in, or what comes next once nothing is. */
-export function QueuePanel({ overview, previews }: { overview: Overview; previews: number }) {
+export function QueuePanel({ overview }: { overview: Overview }) {
   const { t } = useTranslation();
   const dates = useDates();
   const colorOf = useScopeColor();
@@ -32,9 +32,12 @@ export function QueuePanel({ overview, previews }: { overview: Overview; preview
   const inScope = (name?: string) => queue.filter((card) => (name ?? card.scope) === card.scope);
   // A finished scope gives way to the whole queue.
   if (chosen !== undefined && (scopes.length < 2 || !scopes.includes(chosen))) setChosen(undefined);
+  const shown = queue.length > 0 ? inScope(chosen) : upcoming;
+  const nameOf = (scope?: string) =>
+    scope === undefined ? t('today.allScopes') : scope || t('common.noScope');
 
   return (
-    <Panel>
+    <Panel style={shown.length > 0 && styles.growing}>
       <View style={[styles.head, !isPhone && styles.headInRow]}>
         <DueCount overview={overview} />
         {queue.length > 0 ? (
@@ -60,7 +63,7 @@ export function QueuePanel({ overview, previews }: { overview: Overview; preview
             <Chip
               key={JSON.stringify([scope])}
               role="radio"
-              label={`${scope === '' ? t('common.noScope') : (scope ?? t('today.allScopes'))} · ${inScope(scope).length}`}
+              label={`${nameOf(scope)} · ${inScope(scope).length}`}
               dotColor={scope && colorOf(scope)}
               selected={scope === chosen}
               onPress={() => setChosen(scope)}
@@ -75,16 +78,13 @@ export function QueuePanel({ overview, previews }: { overview: Overview; preview
           {t('common.questions', { count: upcoming.length })}
         </AppText>
       ) : null}
-      <Previews
-        cards={queue.length > 0 ? inScope(chosen) : upcoming}
-        places={previews}
-        colorOf={colorOf}
-      />
+      <Previews cards={shown} colorOf={colorOf} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
   head: { gap: space.lg },
   headInRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   start: { minHeight: 56, paddingHorizontal: space.xxl },

@@ -28,7 +28,7 @@ export const TodayView = memo(function TodayView({ overview }: { overview: Overv
 
   const work = (
     <>
-      <QueuePanel overview={overview} previews={width < FOREST_BESIDE ? 2 : 3} />
+      <QueuePanel overview={overview} />
       {exam && <ExamCard exam={exam} today={today} />}
     </>
   );

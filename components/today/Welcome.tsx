@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RestoreButton } from '@/components/backup/RestoreButton';
 import { ForestPicture } from '@/components/forest/ForestPicture';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
@@ -11,15 +12,15 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 import { forestMonth } from '@/lib/forest/months';
 import { STAGE_STARTS } from '@/lib/forest/stage';
 
-const [, , SPROUT, SAPLING, TREE] = STAGE_STARTS;
+const [, SEED, SPROUT, SAPLING, TREE] = STAGE_STARTS;
 
 /** An illustration, in which the months only choose the species. */
 const GROVE = [
-  forestMonth('2000-11', TREE),
-  forestMonth('2000-04', TREE),
-  forestMonth('2000-07', SAPLING),
+  forestMonth('2000-06', SEED),
+  forestMonth('2000-07', SPROUT),
   forestMonth('2000-10', SAPLING),
-  forestMonth('2000-06', SPROUT),
+  forestMonth('2000-04', TREE),
+  forestMonth('2000-11', TREE),
 ];
 
 /** Today, before the first question. */
@@ -49,6 +50,9 @@ export function Welcome() {
         />
         <RestoreButton />
       </View>
+      <View style={styles.notice}>
+        <ReminderBanner />
+      </View>
     </View>
   );
 }
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   picture: { alignSelf: 'stretch', marginBottom: space.xl },
+  notice: { alignSelf: 'stretch' },
   message: { maxWidth: 520 },
   actions: {
     flexDirection: 'row',

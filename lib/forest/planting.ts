@@ -24,6 +24,8 @@ const RECESSION = 0.8;
 /** The least distance between trunks, in the units of the art. */
 const SPACING = 96;
 
+const smallestFirst = (a: ForestMonth, b: ForestMonth) => a.stage - b.stage;
+
 const depthOf = (hill: number) => RECESSION ** hill;
 
 /** The height of a hill's crest, as a share of the picture's, `across` it from 0 to 1. */
@@ -52,16 +54,14 @@ function fit(count: number, width: number, height: number) {
 }
 
 /**
- * Takes the months oldest first, and returns the hills farthest first. The latest tree stands
- * in the middle at the front, and small ones before tall ones, so that none is hidden.
+ * Takes the months oldest first, and returns the hills farthest first. While one hill holds them
+ * all, they stand in order. After that the latest is in the middle at the front, and small trees
+ * stand before tall ones, so that none is hidden.
  */
 export function plantHills(forest: readonly ForestMonth[], width: number, height: number): Hill[] {
-  const newestFirst = forest.slice(-MOST_TREES).reverse();
-  const waiting = [
-    ...newestFirst.slice(0, 1),
-    ...newestFirst.slice(1).sort((a, b) => a.stage - b.stage),
-  ];
-  const { scale, hills, capacity } = fit(waiting.length, width, height);
+  const shown = forest.slice(-MOST_TREES);
+  const waiting = [...shown.slice(-1), ...shown.slice(0, -1).reverse().sort(smallestFirst)];
+  const { scale, hills, capacity } = fit(shown.length, width, height);
   const inFront = waiting.length / capacity;
 
   return Array.from({ length: HILLS }, (_, hill): Hill => {
@@ -74,7 +74,8 @@ export function plantHills(forest: readonly ForestMonth[], width: number, height
     const middle = Math.floor((row.length - 1) / 2);
     const trees = row.map((tree, index): PlantedTree => {
       const wobble = wobbleFor(tree.month);
-      const place = middle + (index % 2 ? (index + 1) / 2 : -index / 2);
+      const outwards = middle + (index % 2 ? (index + 1) / 2 : -index / 2);
+      const place = hills === 1 ? shown.indexOf(tree) : outwards;
       const x = width / 2 + (place - (row.length - 1) / 2 + wobble() * 0.08) * gap;
       const y = crest(hill, x / width) + (place % 2 ? 0.075 : 0.045) * depthOf(hill);
       return { ...tree, x, y: y * height, scale: size * (1 + wobble() * 0.05) };

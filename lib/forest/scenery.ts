@@ -44,7 +44,10 @@ export function drawScenery(width: number, height: number) {
 
   const moon = { x: width * 0.94 - height * 0.14, y: height * 0.09, r: height * 0.048 };
   return {
-    stars: strew(20, 0.03, 0.28, (x, y) => oval(x, y, between(0.5, 1.2))),
+    // The corner is left clear for a caption, in which a star would read as punctuation.
+    stars: strew(20, 0.03, 0.28, (x, y) =>
+      x < 240 && y < 88 ? '' : oval(x, y, between(0.5, 1.2)),
+    ),
     moon:
       path`M${moon.x} ${moon.y}a${moon.r} ${moon.r} 0 1 1 ${-moon.r} ${moon.r * 1.65}` +
       path`a${moon.r} ${moon.r} 0 0 0 ${moon.r} ${-moon.r * 1.65}Z`,

@@ -5,11 +5,8 @@ export interface CauseCount {
   count: number;
 }
 
-/** Adds up repeats and leaves out causes never noted. The most frequent comes first. */
-export const rankCauses = (counts: readonly CauseCount[]): CauseCount[] =>
-  CAUSES.map((cause) => ({
-    cause,
-    count: counts.reduce((sum, noted) => sum + (noted.cause === cause ? noted.count : 0), 0),
-  }))
+/** Adds the rows up and leaves out causes never noted. The most frequent comes first. */
+export const rankCauses = (rows: readonly Record<Cause, number>[]): CauseCount[] =>
+  CAUSES.map((cause) => ({ cause, count: rows.reduce((sum, row) => sum + row[cause], 0) }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);

@@ -29,7 +29,7 @@ const weakestFirst = (a: TagTally, b: TagTally) =>
   wrongRate(b) - wrongRate(a) || b.total - a.total || (a.key < b.key ? -1 : 1);
 
 /** Every tag lands in exactly one of the three lists. */
-export function rankTags(tags: readonly TagTally[]) {
+export function rankTags<Tag extends TagTally>(tags: readonly Tag[]) {
   const sorted = [...tags].sort(weakestFirst);
   const ranked = sorted.filter(({ total }) => total >= SESSIONS_TO_RANK);
   const weaknesses = ranked.filter(({ wrong }) => wrong > 0).slice(0, TOP_WEAKNESSES);

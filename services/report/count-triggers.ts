@@ -54,14 +54,15 @@ const count = (pairs: string, sign: '+' | '-') => `
 export const REPORT_TRIGGERS = [
   ...SOURCES.map(
     ({ table, watched, pairs }) => `
-      create temp trigger count_new_${table} after insert on main.${table}
+      create temp trigger if not exists count_new_${table} after insert on main.${table}
       begin ${count(pairs('new'), '+')} end;
-      create temp trigger count_changed_${table} after update of ${watched} on main.${table}
+      create temp trigger if not exists count_changed_${table}
+      after update of ${watched} on main.${table}
       begin ${count(pairs('old'), '-')} ${count(pairs('new'), '+')} end;
-      create temp trigger count_deleted_${table} before delete on main.${table}
+      create temp trigger if not exists count_deleted_${table} before delete on main.${table}
       begin ${count(pairs('old'), '-')} end;`,
   ),
-  `create temp trigger drop_empty_counts after update on main.report_counts
+  `create temp trigger if not exists drop_empty_counts after update on main.report_counts
     when ${COLUMNS.map((name) => `new.${name} = 0`).join(' and ')}
     begin delete from report_counts where rowid = new.rowid; end;`,
 ].join('');

@@ -1,4 +1,4 @@
-import { and, between, count, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Day } from '@/lib/calendar/day';
 import type { ScopeReadiness } from '@/lib/exam/readiness';
@@ -11,14 +11,13 @@ import {
   type TagTally,
   type Tally,
 } from '@/lib/report/weakness';
+import { CAUSES, type Cause } from '@/lib/schedule/session';
 import { today, type AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
-import { questionTags } from '@/services/database/schema/questions';
-import { sessions } from '@/services/database/schema/sessions';
+import { tags } from '@/services/database/schema/questions';
+import { ALL_TAGS, reportCounts } from '@/services/database/schema/report';
 import { readReadiness } from '@/services/exam/readiness';
 import { countQuestions } from '@/services/questions/find-questions';
-
-import { readCauses, readCausesByTag } from './causes';
 
 export interface Weakness extends TagTally {
   causes: CauseCount[];
@@ -35,48 +34,39 @@ export interface Report {
   chronicCount: number;
 }
 
-const tally = { total: count(), wrong: sql<number>`sum(${sessions.result} = 'wrong')` };
+const SUMS = Object.fromEntries(
+  (['total', 'wrong', ...CAUSES] as const).map((name) => [name, sql`sum(${reportCounts[name]})`]),
+) as Record<keyof Tally | Cause, SQL<number>>;
 
-const readDayTallies = (db: Db, day: Day) =>
-  db
-    .select({ day: sessions.day, ...tally })
-    .from(sessions)
-    .where(between(sessions.day, trendStart(day), day))
-    .groupBy(sessions.day);
-
-// A cross join makes SQLite start from the recent sessions, not from every tag of every question.
+/** Every tag with a session in the report's days. */
 export const readTagTallies = (db: Db, day: Day) =>
   db
-    .select({
-      key: questionTags.tagKey,
-      name: sql<string>`(select name from tags where key = ${questionTags.tagKey})`,
-      ...tally,
-    })
-    .from(sessions)
-    .crossJoin(questionTags)
-    .where(
-      and(
-        between(sessions.day, reportStart(day), day),
-        eq(questionTags.questionId, sessions.questionId),
-      ),
-    )
-    .groupBy(questionTags.tagKey);
+    .select({ key: tags.key, name: tags.name, ...SUMS })
+    .from(tags)
+    // A cross join makes SQLite seek each tag's recent days, and not scan all history.
+    .crossJoin(reportCounts)
+    .where(and(eq(reportCounts.tagKey, tags.key), between(reportCounts.day, reportStart(day), day)))
+    .groupBy(tags.key)
+    .having(sql`${SUMS.total} > 0`);
 
 export const getReport = (app: AppContext): Promise<Report> =>
   app.notebook.read(async (db) => {
     const day = today(app);
+    const days = await db
+      .select()
+      .from(reportCounts)
+      .where(
+        and(eq(reportCounts.tagKey, ALL_TAGS), between(reportCounts.day, trendStart(day), day)),
+      );
     const first = reportStart(day);
-    const days = await readDayTallies(db, day);
+    const period = days.filter((counts) => counts.day >= first);
     const ranking = rankTags(await readTagTallies(db, day));
-    const tagCauses = await readCausesByTag(db, day);
+
     return {
       ...ranking,
-      weaknesses: ranking.weaknesses.map((tag) => ({
-        ...tag,
-        causes: rankCauses(tagCauses.filter(({ key }) => key === tag.key)),
-      })),
-      overall: addTallies(days.filter((tallied) => tallied.day >= first)),
-      causes: rankCauses(await readCauses(db, day)),
+      weaknesses: ranking.weaknesses.map((tag) => ({ ...tag, causes: rankCauses([tag]) })),
+      overall: addTallies(period),
+      causes: rankCauses(period),
       trend: weeklyTrend(day, days),
       readiness: await readReadiness(db),
       chronicCount: await countQuestions(db, { chronic: true }),
