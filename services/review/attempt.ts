@@ -15,6 +15,7 @@ export class Attempt {
   isMarked = false;
 
   private watch: Stopwatch;
+  private isSaveQueued = false;
   private firstShownAt: number | undefined;
   /** What the draft still lacks, by position. Null stands for a stroke to remove. */
   private readonly unsaved = new Map<number, Stroke | null>();
@@ -53,9 +54,11 @@ export class Attempt {
 
   /** What a failed save left out goes with the next one. */
   async saveDraft(): Promise<void> {
-    if (this.isMarked) return;
+    if (this.isMarked || this.isSaveQueued) return;
+    this.isSaveQueued = true;
     try {
       const saved = await this.app.notebook.write(async (db) => {
+        this.isSaveQueued = false;
         const changes = [...this.unsaved];
         await changeDraft(db, this.question.id, {
           durationMs: this.durationMs,
@@ -68,6 +71,7 @@ export class Attempt {
         if (this.unsaved.get(position) === stroke) this.unsaved.delete(position);
       }
     } catch (error) {
+      this.isSaveQueued = false;
       this.onError(error);
     }
   }
