@@ -33,7 +33,7 @@ interface Props {
 export const QuestionFace = memo(function QuestionFace({ question, isHidden, onMeasure }: Props) {
   const { id, title, photo, text } = question;
   return (
-    <View aria-hidden={isHidden} style={[styles.face, isHidden && styles.hidden]}>
+    <View testID={isHidden ? undefined : 'question-face'} aria-hidden={isHidden} style={[styles.face, isHidden && styles.hidden]}>
       {photo ? (
         <StoredImage
           testID={isHidden ? undefined : 'question-image'}
@@ -43,6 +43,7 @@ export const QuestionFace = memo(function QuestionFace({ question, isHidden, onM
         />
       ) : (
         <View
+          testID="question-text"
           style={styles.text}
           onLayout={({ nativeEvent }) => onMeasure(id, nativeEvent.layout.height)}
         >

@@ -47,7 +47,7 @@ export function Solving({ attempt, upNext, ...review }: Props) {
     <View style={styles.screen} {...palmGuard}>
       <SafeAreaView style={styles.content}>
         <ReviewHeader attempt={attempt} queue={review.queue} />
-        <View style={styles.desk} onLayout={onLayout}>
+        <View testID="desk" style={styles.desk} onLayout={onLayout}>
           {area && (
             <Desk
               area={area}
