@@ -33,7 +33,11 @@ interface Props {
 export const QuestionFace = memo(function QuestionFace({ question, isHidden, onMeasure }: Props) {
   const { id, title, photo, text } = question;
   return (
-    <View testID={isHidden ? undefined : 'question-face'} aria-hidden={isHidden} style={[styles.face, isHidden && styles.hidden]}>
+    <View
+      testID={isHidden ? undefined : 'question-face'}
+      aria-hidden={isHidden}
+      style={[styles.face, isHidden && styles.hidden]}
+    >
       {photo ? (
         <StoredImage
           testID={isHidden ? undefined : 'question-image'}

@@ -11,14 +11,17 @@ import { changeDraft } from '@/services/review/drafts';
 import { getSessionInk, listSessions } from '@/services/review/history';
 import { startReview } from '@/services/review/stored-queue';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 /** Launches the app after it was killed in a review, with these strokes on the sheet. */
 async function relaunch(strokes) {
   const app = await createTestApp();
   const id = await addQuestion(app, { title: 'Integral Q3' });
   await startReview(app, { kind: 'picked', ids: [id] });
-  await app.notebook.write((db) => changeDraft(db, id, { durationMs: 0, added: placeStrokes(strokes) }));
+  await app.notebook.write((db) =>
+    changeDraft(db, id, { durationMs: 0, added: placeStrokes(strokes) }),
+  );
 
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   jest.mocked(AppState.addEventListener).mockClear();

@@ -32,7 +32,7 @@ export function useSitting() {
   }, [app, dispatch, showError, tries]);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void endReview(undefined)),
+    () => navigation.addListener('beforeRemove', () => void endReview()),
     [navigation, endReview],
   );
 
