@@ -15,7 +15,7 @@ export function CaptureScreen({ resumeId }: { resumeId?: string }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const confirmDiscard = useConfirmDiscard();
-  const { data: interrupted = [], isLoading, refetch } = useInterruptedCapturesQuery(undefined);
+  const { data: interrupted = [], isLoading, refetch } = useInterruptedCapturesQuery();
   const [discardCapture] = useDiscardCaptureMutation();
 
   const [discard] = useAction(async (id: string) => {

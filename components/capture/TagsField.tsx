@@ -23,7 +23,7 @@ interface Props {
 /** Enter adds what is typed, and earlier tags are offered as chips. */
 export function TagsField({ value, onChange, defaultTyped = '', onType, ref }: Props) {
   const { t } = useTranslation();
-  const { data: earlier = [] } = useTagsQuery(undefined);
+  const { data: earlier = [] } = useTagsQuery();
   const [typed, setTyped] = useState(defaultTyped);
   const input = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);

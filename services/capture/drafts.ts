@@ -65,6 +65,7 @@ async function readCapture({ files }: Disk, id: string): Promise<KeptCapture | n
  * to take up again are removed on the way.
  */
 export async function interruptedCaptures(app: Disk): Promise<KeptCapture[]> {
+  await inOrder.waitForUnlock();
   const found: KeptCapture[] = [];
   for (const { name: id } of await app.files.list(CAPTURES)) {
     if (onScreen.has(id)) continue;

@@ -12,7 +12,7 @@ import { LineInput } from './FormInputs';
 import type { DetailsForm } from './useDetailsForm';
 
 export function ScopeInput({ form }: { form: DetailsForm }) {
-  const { data: scopes = [] } = useScopesQuery(undefined);
+  const { data: scopes = [] } = useScopesQuery();
   const colorOf = useScopeColor();
   const typed = useWatch({ control: form.control, name: 'scope' });
   // The input keeps its own text, so a chip starts it afresh.
