@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { StoredImage } from '@/components/ui/StoredImage';
 import { useAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToast } from '@/hooks/useToast';
@@ -13,6 +15,7 @@ import { useUpdateQuestionMutation } from '@/store/questions-api';
 
 import { AnswerFields, FilingFields } from './details/DetailsFields';
 import { LineInput, RichInput } from './details/FormInputs';
+import { PicturePaper } from './details/PicturePaper';
 import { submit, useDetailsForm } from './details/useDetailsForm';
 import { useExit } from './useExit';
 
@@ -25,7 +28,8 @@ export function EditQuestion({ question }: { question: Question }) {
   const { isDirty } = form.formState;
   const exit = useExit(() => isDirty, useGoBack(`/question/${question.id}`));
   const [updateQuestion] = useUpdateQuestionMutation();
-  const hasPhoto = question.photo !== null;
+  const { photo } = question;
+  const hasPhoto = photo !== null;
 
   const [save, isSaving] = useAction(() =>
     submit(form, { hasPhoto }, async (details) => {
@@ -40,14 +44,30 @@ export function EditQuestion({ question }: { question: Question }) {
       title={t('details.editTitle')}
       closeLabel={t('common.cancel')}
       onClose={exit.cancel}
+      renderAside={
+        hasPhoto
+          ? (isBeside) => (
+              <PicturePaper shape={photo} large={isBeside}>
+                <StoredImage
+                  name={photo.file}
+                  label={t('capture.titles.question')}
+                  style={styles.photo}
+                />
+              </PicturePaper>
+            )
+          : undefined
+      }
       footer={<Button variant="primary" label={t('common.save')} busy={isSaving} onPress={save} />}
     >
       <LineInput form={form} name="title" />
       {!hasPhoto && <RichInput form={form} name="text" />}
       <FilingFields form={form} />
-      <AnswerFields form={form} />
       {hasPhoto && <RichInput form={form} name="text" />}
-      <RichInput form={form} name="explanationText" />
+      <AnswerFields form={form}>
+        <RichInput form={form} name="explanationText" />
+      </AnswerFields>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ photo: { flex: 1 } });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -67,8 +68,8 @@ export function FilingFields({ form }: { form: DetailsForm }) {
   );
 }
 
-/** What is kept back until the learner asks for the answer. All of it is optional. */
-export function AnswerFields({ form }: { form: DetailsForm }) {
+/** The optional fields. `children` is the explanation, which follows the answer. */
+export function AnswerFields({ form, children }: { form: DetailsForm; children: ReactNode }) {
   const { t } = useTranslation();
   const { field: cause } = useController({ control: form.control, name: 'cause' });
   return (
@@ -77,6 +78,7 @@ export function AnswerFields({ form }: { form: DetailsForm }) {
         {t('details.optional')}
       </AppText>
       <LineInput form={form} name="answer" />
+      {children}
       <Field label={t('details.labels.cause')}>
         <ChipRow>
           <CauseChips value={cause.value} onChange={cause.onChange} />

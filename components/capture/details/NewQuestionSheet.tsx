@@ -7,7 +7,6 @@ import { useSaveQuestion } from '@/components/capture/useSaveQuestion';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { Field } from '@/components/ui/TextField';
 import { space } from '@/constants/theme';
 import { usePreference } from '@/hooks/usePreference';
 import { photosToCome } from '@/lib/capture/draft';
@@ -16,7 +15,7 @@ import { definePreference } from '@/store/preferences-slice';
 
 import { AnswerFields, FilingFields } from './DetailsFields';
 import { LineInput, RichInput } from './FormInputs';
-import { PictureField } from './PictureField';
+import { Pictures } from './Pictures';
 import type { DetailsForm } from './useDetailsForm';
 
 /** Off until the learner turns it on, since it sends the photo to Google. */
@@ -68,10 +67,8 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
       onClose={onCancel}
       footer={footer}
       renderAside={
-        question
-          ? (isBeside) => (
-              <PictureField capture={capture} role="question" picture={question} large={isBeside} />
-            )
+        question || explanation
+          ? (isBeside) => <Pictures capture={capture} large={isBeside} />
           : undefined
       }
     >
@@ -79,19 +76,16 @@ export function NewQuestionSheet({ capture, form, onFinished, onCancel }: Props)
       {draft.typed && <RichInput form={form} name="text" />}
       <FilingFields form={form} />
       {question && <TranscribeToggle value={transcribe} onChange={setTranscribe} />}
-      <AnswerFields form={form} />
-      {draft.typed && <RichInput form={form} name="explanationText" />}
-      {explanation ? (
-        <Field label={t('capture.titles.explanation')}>
-          <PictureField capture={capture} role="explanation" picture={explanation} />
-        </Field>
-      ) : (
-        <Button
-          icon="camera"
-          label={t('details.addExplanation')}
-          onPress={() => move(addPart('explanation'))}
-        />
-      )}
+      <AnswerFields form={form}>
+        {draft.typed && <RichInput form={form} name="explanationText" />}
+        {!explanation && (
+          <Button
+            icon="camera"
+            label={t('details.addExplanation')}
+            onPress={() => move(addPart('explanation'))}
+          />
+        )}
+      </AnswerFields>
     </Sheet>
   );
 }

@@ -7,9 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FileImage } from '@/components/ui/StoredImage';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useWindowSize } from '@/hooks/useWindowSize';
 import { addPart, recrop, removeLastPart, retouch, setEdits } from '@/lib/capture/steps';
 import { PHOTO_LIMITS } from '@/lib/photos/limits';
 import type { Picture } from '@/lib/photos/picture';
@@ -17,11 +16,12 @@ import { stackParts } from '@/lib/photos/stack';
 import type { PhotoRole } from '@/lib/questions/kinds';
 import { useDevelopedQuery, useFlattenedQuery } from '@/store/capture-api';
 
+import { PicturePaper } from './PicturePaper';
+
 interface Props {
   capture: Capture;
   role: PhotoRole;
   picture: Picture;
-  /** It shares its column with no field, and may take most of the height. */
   large?: boolean;
 }
 
@@ -29,13 +29,7 @@ interface Props {
 export function PictureField({ capture: { folder, move }, role, picture, large }: Props) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { height } = useWindowSize();
   const { parts, edits } = picture;
-  const shape = stackParts(parts);
-  const box = {
-    aspectRatio: shape.width / shape.height,
-    maxHeight: height * (large ? 0.62 : 0.24),
-  };
   const flattened = useFlattenedQuery({ folder, parts });
   const original = flattened.currentData;
   const developed = useDevelopedQuery(original ? { folder, original, edits } : skipToken);
@@ -51,7 +45,7 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
           action={{ label: t('common.retry'), onPress: failed.refetch }}
         />
       ) : (
-        <View style={[styles.paper, box]}>
+        <PicturePaper shape={stackParts(parts)} large={large}>
           {developed.data ? (
             <FileImage
               testID={`${role}-preview`}
@@ -62,7 +56,7 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
           ) : (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.onPaperMuted} />
           )}
-        </View>
+        </PicturePaper>
       )}
       <ChipRow>
         <Chip
@@ -99,14 +93,5 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  paper: {
-    minWidth: '100%',
-    maxWidth: '100%',
-    minHeight: 96,
-    justifyContent: 'center',
-    padding: space.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.paper,
-  },
   image: { flex: 1 },
 });
