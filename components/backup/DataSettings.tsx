@@ -22,7 +22,7 @@ export function DataSettings() {
   const { t } = useTranslation();
   const { format } = useDates();
   const app = useApp();
-  const settings = useSettingsQuery(undefined).data;
+  const settings = useSettingsQuery().data;
   const bytes = useHeld(useSpaceUsedQuery(undefined, useWhileFocused()).data);
   const [isWipeAsked, setIsWipeAsked] = useState(false);
   const job = useJob();

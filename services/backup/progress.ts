@@ -10,7 +10,7 @@ export type Advance = (fraction: number) => Promise<void>;
 
 export class Cancelled extends Error {}
 
-const REPORT_EVERY_MS = 100;
+const REPORT_EVERY_MS = 200;
 
 export function advancing({ signal, onProgress }: Watcher): Advance {
   let reportedAt = -Infinity;
