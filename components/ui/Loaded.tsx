@@ -26,16 +26,24 @@ export function Loading() {
   );
 }
 
-interface Props<Data> {
-  query: { data?: Data; error?: unknown; refetch(): unknown };
-  children(data: Data & (object | null)): ReactNode;
+interface QueryState {
+  data?: unknown;
+  error?: unknown;
+  refetch(): unknown;
+}
+
+type DataOf<Query extends QueryState> = Exclude<Query['data'], undefined>;
+
+interface Props<Query extends QueryState> {
+  query: Query;
+  children(data: DataOf<Query>): ReactNode;
 }
 
 /** A query's loading and error states. Its content stays on screen while it reloads. */
-export function Loaded<Data>({ query, children }: Props<Data>) {
+export function Loaded<Query extends QueryState>({ query, children }: Props<Query>) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const data = useHeld(query.data);
+  const data = useHeld(query.data as DataOf<Query> | undefined);
   if (query.error) {
     return (
       <EmptyState icon="warning" title={t('common.loadFailed')} message={errorText(query.error)}>

@@ -43,7 +43,6 @@ export const questions = sqliteTable(
     index('questions_by_chronic').on(t.chronic, t.archived),
     index('questions_by_scope').on(t.scope, t.archived, t.createdAt, t.id),
     index('questions_by_readiness').on(t.archived, t.scope, t.box, t.chronic, t.recentResults),
-    index('questions_by_cause').on(t.cause, t.addedOn, t.id),
     index('questions_by_source').on(t.sourceQuestionId),
   ],
 );

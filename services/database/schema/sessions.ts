@@ -24,7 +24,7 @@ export const sessions = sqliteTable(
   },
   (t) => [
     uniqueIndex('sessions_by_question').on(t.questionId, t.number),
-    index('sessions_by_day').on(t.day, t.questionId, t.result, t.cause),
+    index('sessions_by_day').on(t.day),
   ],
 );
 
