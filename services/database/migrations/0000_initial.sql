@@ -121,7 +121,6 @@ CREATE INDEX `questions_by_misses` ON `questions` (`archived`,`wrong_streak_tota
 CREATE INDEX `questions_by_chronic` ON `questions` (`chronic`,`archived`);--> statement-breakpoint
 CREATE INDEX `questions_by_scope` ON `questions` (`scope`,`archived`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `questions_by_readiness` ON `questions` (`archived`,`scope`,`box`,`chronic`,`recent_results`);--> statement-breakpoint
-CREATE INDEX `questions_by_cause` ON `questions` (`cause`,`added_on`,`id`);--> statement-breakpoint
 CREATE INDEX `questions_by_source` ON `questions` (`source_question_id`);--> statement-breakpoint
 CREATE TABLE `tags` (
 	`key` text PRIMARY KEY NOT NULL,
@@ -162,7 +161,7 @@ CREATE TABLE `sessions` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `sessions_by_question` ON `sessions` (`question_id`,`number`);--> statement-breakpoint
-CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`question_id`,`result`,`cause`);--> statement-breakpoint
+CREATE INDEX `sessions_by_day` ON `sessions` (`day`);--> statement-breakpoint
 CREATE TABLE `study_days` (
 	`day` text PRIMARY KEY NOT NULL,
 	`reviews` integer NOT NULL,
