@@ -33,6 +33,7 @@ export function ItemSummary({ question, number, onOpen, style }: Props) {
         {number}
       </AppText>
       <CardPicture
+        small
         card={{ thumbnail: photo?.thumbnail ?? null, excerpt: text }}
         style={styles.picture}
       />

@@ -15,7 +15,7 @@ import { usePrinting } from './usePrinting';
 
 export function LastLookDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const isEmpty = useLastLookQuestionsQuery(undefined).data?.length === 0;
+  const isEmpty = useLastLookQuestionsQuery().data?.length === 0;
   const [layout, setLayout] = useLastLayout();
   const [asPhotos, setAsPhotos] = useState(false);
   const { progress, print, savePdf } = usePrinting((app, options) =>

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -69,11 +68,10 @@ export function PaperList() {
       <View style={styles.list}>
         <Loaded query={query}>
           {(papers) => (
-            <FlashList
+            <FlatList
               data={papers}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <PaperRow paper={item} />}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={{ paddingBottom }}
               ListHeaderComponent={isWide ? null : WaysToStart}
               ListEmptyComponent={

@@ -5,12 +5,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { ResultMark } from '@/components/ui/ResultMark';
 import { ShareBar } from '@/components/ui/ShareBar';
+import { ShortList } from '@/components/ui/ShortList';
 import { colors, radius, space } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { scoreOf, scoresByTag } from '@/lib/paper/score';
 import type { PaperItem } from '@/services/papers/papers';
 
 import { ItemSummary } from './ItemSummary';
+
+const TAGS_AT_FIRST = 6;
 
 export function PaperResult({
   items,
@@ -40,22 +43,24 @@ export function PaperResult({
         </Panel>
         {tags.length > 0 && (
           <Panel title={t('paper.result.byTag')}>
-            {tags.map(({ tag, correct, total }) => (
-              <View key={tag} testID="tag-score" style={styles.tag}>
-                <View style={styles.line}>
-                  <AppText variant="small" style={styles.fill}>
-                    {tag}
-                  </AppText>
-                  <AppText variant="action">{`${correct} / ${total}`}</AppText>
+            <ShortList items={tags} atFirst={TAGS_AT_FIRST}>
+              {({ tag, correct, total }) => (
+                <View key={tag} testID="tag-score" style={styles.tag}>
+                  <View style={styles.line}>
+                    <AppText variant="small" style={styles.fill}>
+                      {tag}
+                    </AppText>
+                    <AppText variant="action">{`${correct} / ${total}`}</AppText>
+                  </View>
+                  <ShareBar
+                    parts={[
+                      { share: correct / total, color: 'correct' },
+                      { share: 1 - correct / total, color: 'wrong' },
+                    ]}
+                  />
                 </View>
-                <ShareBar
-                  parts={[
-                    { share: correct / total, color: 'correct' },
-                    { share: 1 - correct / total, color: 'wrong' },
-                  ]}
-                />
-              </View>
-            ))}
+              )}
+            </ShortList>
           </Panel>
         )}
       </View>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { colors, radius, space } from '@/constants/theme';
 
 import { PrintProgress } from './PrintProgress';
+import { StepBar } from './StepBar';
 import { usePrinting } from './usePrinting';
 
 interface Props {
@@ -18,11 +18,11 @@ export function PrintBar({ makeJob, first }: Props) {
   return (
     <View>
       <PrintProgress progress={progress} style={styles.progress} />
-      <ActionBar>
+      <StepBar>
         <Button pill {...first} />
         <Button pill {...savePdf} />
         <Button pill {...print} />
-      </ActionBar>
+      </StepBar>
     </View>
   );
 }

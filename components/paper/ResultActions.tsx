@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
@@ -11,6 +10,8 @@ import { dayOf } from '@/lib/calendar/day';
 import type { Marks } from '@/lib/paper/score';
 import type { Paper } from '@/services/papers/papers';
 import { useSavePaperMutation, useUndoGradingMutation } from '@/store/papers-api';
+
+import { StepBar } from './StepBar';
 
 export function ResultActions({ paper, onUndone }: { paper: Paper; onUndone(marks: Marks): void }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function ResultActions({ paper, onUndone }: { paper: Paper; onUndone(mark
   });
 
   return (
-    <ActionBar>
+    <StepBar>
       {gradedAt !== null && dayOf(gradedAt) === today && (
         <Button pill variant="plain" icon="undo" label={t('common.undo')} onPress={undo} />
       )}
@@ -49,6 +50,6 @@ export function ResultActions({ paper, onUndone }: { paper: Paper; onUndone(mark
           }
         />
       )}
-    </ActionBar>
+    </StepBar>
   );
 }

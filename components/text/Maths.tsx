@@ -41,7 +41,7 @@ export function Maths({ tex, type, display = false }: Props) {
       aria-label={plainFormula(tex) || tex}
       style={[{ width, height }, fixed && styles.fitted]}
     >
-      <Svg width="100%" height="100%" viewBox={viewBox}>
+      <Svg aria-hidden width="100%" height="100%" viewBox={viewBox}>
         <Path d={glyphs} fill={color} />
         {bars ? <Path d={bars} fill={color} /> : null}
         {strokes ? (

@@ -1,10 +1,9 @@
 import type { Block, Cell, Line, ListItem } from './blocks';
+import { paragraphOf } from './choices';
 import { readMarkdown } from './markdown';
-import { plainFormula } from './plain-preview';
 import type { Shelf } from './shelf';
 
 const DEEPEST_NESTING = 4;
-const LONGEST_CHOICE = 14;
 const CIRCLED = '⓪①②③④⑤⑥⑦⑧⑨';
 
 /** One that holds no other, so that nested ones are read from the inside out. */
@@ -14,14 +13,11 @@ const COLUMN_SPEC = new RegExp(`^${ARGUMENT}`);
 const MULTICOLUMN = new RegExp(`\\\\multicolumn${ARGUMENT.repeat(3)}`);
 const MULTIROW = new RegExp(`\\\\multirow${ARGUMENT.repeat(3)}`);
 
-/** The item as one short line with its label, or null when it needs more room than that. */
-function asChoice({ label, blocks }: ListItem): Line | null {
+/** The item as one line with its label, or an empty line when there is more to it than that. */
+function asLine({ label, blocks }: ListItem): Line {
   const [block] = blocks;
-  if (blocks.length > 1 || block?.kind !== 'paragraph' || block.lines.length > 1) return null;
-  const line = block.lines.flat();
-  const plain = line.map((span) => (span.kind === 'text' ? span.text : plainFormula(span.tex)));
-  if (!CIRCLED.includes(label) || plain.join('').length > LONGEST_CHOICE) return null;
-  return [{ kind: 'text', text: `${label} ` }, ...line];
+  if (blocks.length > 1 || block?.kind !== 'paragraph' || block.lines.length > 1) return [];
+  return [{ kind: 'text', text: `${label} ` }, ...block.lines.flat()];
 }
 
 function readItems(body: string, numbered: boolean, shelf: Shelf): Block {
@@ -37,10 +33,8 @@ function readItems(body: string, numbered: boolean, shelf: Shelf): Block {
         blocks: readMarkdown(source.slice(marker.length).trim(), shelf),
       };
     });
-  const choices = items.map(asChoice);
-  return choices.every((choice) => choice !== null)
-    ? { kind: 'choices', choices }
-    : { kind: 'list', items };
+  const [compact] = paragraphOf(items.map(asLine));
+  return compact?.kind === 'choices' ? compact : { kind: 'list', items };
 }
 
 function readTabular(body: string, shelf: Shelf): Block {

@@ -1,6 +1,7 @@
 import { Marked, type MarkedToken, type Token, type Tokens } from 'marked';
 
 import type { Block, Emphasis, Line } from './blocks';
+import { paragraphOf } from './choices';
 import type { Shelf } from './shelf';
 
 const DEEPEST_NESTING = 5;
@@ -53,8 +54,7 @@ function readParagraph(tokens: Token[], shelf: Shelf, outer: Emphasis = {}): Blo
   let lines: Line[] = [[]];
 
   function endParagraph() {
-    const written = lines.map(trimmed).filter((line) => line.length > 0);
-    if (written.length > 0) blocks.push({ kind: 'paragraph', lines: written });
+    blocks.push(...paragraphOf(lines.map(trimmed).filter((line) => line.length > 0)));
     lines = [[]];
   }
 

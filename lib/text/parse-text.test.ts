@@ -103,6 +103,12 @@ describe('Markdown', () => {
     expect(shown(spans('25. Find $x$.'))).toBe('25. Find «x».');
   });
 
+  it('sets choices side by side only when all are short', () => {
+    const kinds = (text) => parseText(text).map(({ kind }) => kind);
+    expect(kinds('Find x.\n(A) 1\n(B) $\\frac12$\n(C) 3')).toEqual(['paragraph', 'choices']);
+    expect(kinds('Find x.\nA. It cannot be known\nB. 2\nC. 3\nD. 4')).toEqual(['paragraph']);
+  });
+
   it('reads tables, and drops no cell of a ragged one', () => {
     expect(parseText('| $|x|$ | b |\n|---|---|\n| 1 | 2 |')[0].rows.flat()).toHaveLength(4);
     expect(shown(spans('| a | b |\n|---|---|\n| 1 | 2 | extra |'))).toContain('extra');
