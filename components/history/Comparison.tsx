@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AiPanel } from '@/components/ai/AiPanel';
@@ -24,7 +24,7 @@ import { useNoteCauseMutation, useSessionsQuery } from '@/store/review-api';
 import { SessionPane } from './SessionPane';
 
 /** In a narrower window, two columns of handwriting would be too small to read. */
-const SIDE_BY_SIDE_FROM = 480;
+const SIDE_BY_SIDE_FROM = 660;
 
 interface Props {
   question: Question;
@@ -99,7 +99,7 @@ function Panes({ sessionId, ...shared }: PanesProps) {
       {second ? (
         <SessionPane key={second.id} opensOn={second} {...shared} />
       ) : (
-        <View style={styles.lacking}>
+        <ScrollView style={styles.lacking} contentContainerStyle={styles.centred}>
           <EmptyState
             icon="compare"
             title={t(`history.lacking.${lacking}.title`)}
@@ -107,11 +107,11 @@ function Panes({ sessionId, ...shared }: PanesProps) {
           >
             <Button
               variant="primary"
-              label={t('history.reviewNow')}
+              label={t('question.reviewNow')}
               onPress={() => startReview({ kind: 'picked', ids: [shared.question.id] })}
             />
           </EmptyState>
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -121,4 +121,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, gap: space.lg },
   sideBySide: { flexDirection: 'row' },
   lacking: { flex: 1 },
+  centred: { flexGrow: 1 },
 });

@@ -25,12 +25,12 @@ export function AnswerCard({ question }: { question: Question }) {
   return (
     <View style={styles.parts}>
       {answer ? (
-        <Part title={t('review.answer')}>
+        <Part title={t('question.answer.short')}>
           <RichText text={answer} tone="dark" fontSize={typography.title.fontSize} />
         </Part>
       ) : null}
       {note ? (
-        <Part title={t('review.note')}>
+        <Part title={t('question.answer.note')}>
           <AppText>{note}</AppText>
         </Part>
       ) : null}
@@ -39,7 +39,7 @@ export function AnswerCard({ question }: { question: Question }) {
           {photo && (
             <StoredImage
               name={photo.file}
-              label={t('review.explanationPhoto')}
+              label={t('question.photo.explanation')}
               style={[styles.photo, { aspectRatio: photo.width / photo.height }]}
             />
           )}

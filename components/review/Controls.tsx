@@ -16,7 +16,7 @@ import { ResultButtons } from './ResultButtons';
 import type { ReviewProps } from './review-props';
 
 /** The room from which there is space for each of these. */
-const ROOM_FOR = { skipLabel: 320, checkLabel: 480, oneRow: 760, causes: 480 };
+const ROOM_FOR = { skipLabel: 350, checkLabel: 480, oneRow: 760, causes: 480 };
 
 interface Props extends ReviewProps {
   attempt: Attempt;

@@ -87,8 +87,7 @@ function Tally({ marked }: { marked: readonly Marked[] }) {
         ))}
       </View>
       <AppText variant="small" color="textMuted" centered>
-        {t('review.summary.time', {
-          count: marked.length,
+        {t(marked.length > 1 ? 'review.summary.timeEach' : 'review.summary.time', {
           total: durationText(totalMs),
           each: durationText(totalMs / marked.length),
         })}

@@ -43,7 +43,7 @@ interface Grip {
 }
 
 /** How one or two fingers hold the page. */
-export const gripOf = (first: Contact, second: Contact = first): Grip => ({
+export const gripOf = (first: Pick<Contact, 'at'>, second = first): Grip => ({
   centre: { x: (first.at.x + second.at.x) / 2, y: (first.at.y + second.at.y) / 2 },
   span: distance(first.at, second.at),
 });
