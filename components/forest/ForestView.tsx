@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
 import { useWindowSize } from '@/hooks/useWindowSize';
@@ -50,11 +52,13 @@ export const ForestView = memo(function ForestView({ forest }: { forest: ForestM
       <AppText variant="caption" color="textMuted" centered>
         {t('forest.howItGrows')}
       </AppText>
+<Button pill label={t('forest.keepGrowing')} onPress={() => router.navigate('/')} style={styles.onward} />
     </>
   );
 });
 
 const styles = StyleSheet.create({
+  onward: { alignSelf: 'center' },
   small: { height: 320, padding: space.lg },
   large: { height: 460, padding: space.xl, gap: 2 },
 });
