@@ -19,15 +19,16 @@ function stateOf({ today, doneToday, remaining }: FinalPass) {
 export function FinalPassStatus({ pass }: { pass: FinalPass }) {
   const { t } = useTranslation();
   const { today, remaining, shortfall } = pass;
+  const later = remaining - today;
   return (
     <>
       <AppText variant="caption" color="textSecondary">
         {t(`exam.finalPass.${stateOf(pass)}`, { count: today })}
-        {remaining > today && ` · ${t('exam.finalPass.later', { number: remaining - today })}`}
+        {later > 0 && shortfall === 0 && ` · ${t('exam.finalPass.later', { number: later })}`}
       </AppText>
       {shortfall > 0 && (
         <AppText variant="caption" color="unsure">
-          {t('exam.finalPass.shortfall', { number: shortfall, cap: DAILY_CAP })}
+          {t('exam.finalPass.shortfall', { count: shortfall, cap: DAILY_CAP })}
         </AppText>
       )}
     </>

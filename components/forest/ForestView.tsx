@@ -52,7 +52,12 @@ export const ForestView = memo(function ForestView({ forest }: { forest: ForestM
       <AppText variant="caption" color="textMuted" centered>
         {t('forest.howItGrows')}
       </AppText>
-<Button pill label={t('forest.keepGrowing')} onPress={() => router.navigate('/')} style={styles.onward} />
+      <Button
+        pill
+        label={t('forest.keepGrowing')}
+        onPress={() => router.navigate('/')}
+        style={styles.onward}
+      />
     </>
   );
 });

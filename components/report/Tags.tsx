@@ -41,7 +41,9 @@ export function Weaknesses({ tags }: { tags: Weakness[] }) {
           rank={index + 1}
           color="wrong"
           detail={tag.causes
-            .map(({ cause, count }) => `${t(`common.causes.${cause}`)}\u00A0${count}`)
+            .map(({ cause, count }) =>
+              t('report.causes.tallied', { cause: t(`common.causes.${cause}`), number: count }),
+            )
             .join(' · ')}
           {...factsOf(tag)}
         />
