@@ -6,14 +6,12 @@ import type { AppContext } from '@/services/context';
 import { getSettings } from '@/services/settings/settings';
 import { dailyWorkload } from '@/services/today/workload';
 
-import type { Notifier } from './notifier';
-
 /** iOS refuses a time that passes while it is being scheduled. */
 const MARGIN_MS = 2000;
 
 const rebuilds = new Mutex();
-/** What each notifier was last given in full. Most edits change no count, and then cost no call. */
-const lastGiven = new WeakMap<Notifier, string>();
+/** What was last scheduled in full. Most edits change no count, and then cost no call. */
+const lastGiven = new WeakMap<AppContext, string>();
 
 async function wantedReminders(app: AppContext): Promise<Reminder[]> {
   const { notifyOn, notifyTime } = await getSettings(app);
@@ -28,10 +26,10 @@ export const rebuildReminders = (app: AppContext): Promise<void> =>
     const { notifier } = app;
     const reminders = await wantedReminders(app);
     const summary = JSON.stringify([i18next.language, reminders]);
-    if (lastGiven.get(notifier) === summary) return;
+    if (lastGiven.get(app) === summary) return;
 
-    lastGiven.delete(notifier);
+    lastGiven.delete(app);
     await notifier.cancelAll();
     for (const { time, count, queue } of reminders) await notifier.schedule(time, count, queue);
-    lastGiven.set(notifier, summary);
+    lastGiven.set(app, summary);
   });
