@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { enableScreens } from 'react-native-screens';
 
 import { startApp } from '@/start-app';
 
@@ -17,5 +18,7 @@ async function loadRequestedSample(): Promise<void> {
 export async function startPreview(): Promise<void> {
   i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
   await loadRequestedSample().catch(console.error);
+  // Hidden tabs leave the view tree, as they do by default on a device.
+  enableScreens();
   startApp(previewServices, <DevMenu />);
 }
