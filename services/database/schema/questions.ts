@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -54,17 +55,25 @@ export const questionId = () =>
     .references(() => questions.id, { onDelete: 'cascade' });
 
 /** One row for each question. A text that is absent is empty. */
-export const questionTexts = sqliteTable('question_texts', {
-  questionId: questionId().primaryKey(),
-  answer: text().notNull(),
-  note: text().notNull(),
-  textSource: text({ enum: TEXT_SOURCES }).notNull().default('learner'),
-  explanationSource: text({ enum: TEXT_SOURCES }).notNull().default('learner'),
-  /** The text alone is not enough to solve it. */
-  needsFigure: integer({ mode: 'boolean' }).notNull().default(false),
-  text: text().notNull(),
-  explanationText: text().notNull(),
-});
+export const questionTexts = sqliteTable(
+  'question_texts',
+  {
+    questionId: questionId().primaryKey(),
+    answer: text().notNull(),
+    note: text().notNull(),
+    textSource: text({ enum: TEXT_SOURCES }).notNull().default('learner'),
+    explanationSource: text({ enum: TEXT_SOURCES }).notNull().default('learner'),
+    /** The text alone is not enough to solve it. */
+    needsFigure: integer({ mode: 'boolean' }).notNull().default(false),
+    text: text().notNull(),
+    explanationText: text().notNull(),
+  },
+  (t) => [
+    index('question_texts_missing')
+      .on(t.questionId)
+      .where(sql`text = ''`),
+  ],
+);
 
 /** Derived from the other tables by `searchText`, one row for each question. */
 export const questionSearch = sqliteTable('question_search', {
