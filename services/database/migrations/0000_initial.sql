@@ -94,6 +94,7 @@ CREATE TABLE `question_texts` (
 	FOREIGN KEY (`question_id`) REFERENCES `questions`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `question_texts_missing` ON `question_texts` (`question_id`) WHERE text = '';--> statement-breakpoint
 CREATE TABLE `questions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // d6a5d9da17fc
+  // 545797bcade1
