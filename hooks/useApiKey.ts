@@ -7,7 +7,7 @@ import { useApp } from './useApp';
 import { useAppDispatch } from './useAppStore';
 
 /** Undefined until the settings have loaded. */
-export const useHasApiKey = (): boolean | undefined => useSettingsQuery(undefined).data?.apiKeySet;
+export const useHasApiKey = (): boolean | undefined => useSettingsQuery().data?.apiKeySet;
 
 /** The key goes straight to the secrets service, because a Redux action would carry it. */
 export function useApiKey() {

@@ -50,7 +50,10 @@ export function AiActions({ question, onOpen }: Props) {
         <Banner
           icon="key"
           message={t('ai.errors.noKey')}
-          action={{ label: t('ai.key.add'), onPress: () => router.dismissTo('/settings') }}
+          action={{
+            label: t('ai.key.add'),
+            onPress: () => router.dismissTo('/settings?focus=key'),
+          }}
         />
       )}
       {hasKey && <TranscribeStatus question={question} />}

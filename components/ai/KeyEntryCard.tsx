@@ -1,7 +1,8 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -26,10 +27,25 @@ const LINKS = [
   { name: 'terms', url: 'https://ai.google.dev/gemini-api/terms' },
 ] as const;
 
+/** Brings the field into view for a learner who was sent to Settings to add a key. */
+function useFieldFocusedOnArrival() {
+  const field = useRef<TextInput>(null);
+  const { focus } = useLocalSearchParams();
+  useFocusEffect(
+    useCallback(() => {
+      if (focus !== 'key') return;
+      field.current?.focus();
+      router.setParams({ focus: undefined });
+    }, [focus]),
+  );
+  return field;
+}
+
 export function KeyEntryCard() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { saveKey } = useApiKey();
+  const field = useFieldFocusedOnArrival();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<unknown>();
 
@@ -61,6 +77,7 @@ export function KeyEntryCard() {
       </View>
       <View style={styles.block}>
         <TextField
+          ref={field}
           label={t('ai.key.field')}
           value={typed}
           onChangeText={enter}

@@ -37,7 +37,10 @@ function useTranscription(question: Question) {
   return {
     start,
     drop: () => dispatch(transcriptionDropped(question.id)),
-    isQueued: queue.some((job) => job.questionId === question.id),
+    // One that only waits its turn in a long run can still be asked for, and then goes next.
+    isQueued: queue.some(
+      (job, place) => job.questionId === question.id && (place === 0 || job.origin !== 'all'),
+    ),
     isWaitingForQuota,
     problem: failures[question.id],
   };

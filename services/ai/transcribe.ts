@@ -1,4 +1,4 @@
-import { and, count, desc, eq } from 'drizzle-orm';
+import { count, desc, eq, sql } from 'drizzle-orm';
 
 import { AiError } from '@/lib/ai/failure';
 import { transcribePrompt } from '@/lib/ai/prompts';
@@ -57,17 +57,20 @@ export async function suggestedTags(app: AppContext, questionId: string): Promis
 }
 
 /** A question without text always has a photo. Archived ones are not worth the learner's quota. */
-const withoutText = (db: Db) =>
-  db
-    .select({ id: questions.id })
-    .from(questions)
-    .innerJoin(questionTexts, eq(questionTexts.questionId, questions.id))
-    .where(and(eq(questions.archived, false), eq(questionTexts.text, '')));
+const LACKS_TEXT = sql`${questionTexts.text} = ''
+  and ${questionTexts.questionId} not in (select id from questions where archived = 1)`;
 
 export const countWithoutText = (app: AppContext): Promise<number> =>
-  app.notebook.read((db) => db.$count(withoutText(db).as('lacking')));
+  app.notebook.read((db) => db.$count(questionTexts, LACKS_TEXT));
 
 export async function idsWithoutText(app: AppContext): Promise<string[]> {
-  const lacking = await app.notebook.read((db) => withoutText(db).orderBy(...ORDERS.newest));
+  const lacking = await app.notebook.read((db) =>
+    db
+      .select({ id: questions.id })
+      .from(questions)
+      .innerJoin(questionTexts, eq(questionTexts.questionId, questions.id))
+      .where(LACKS_TEXT)
+      .orderBy(...ORDERS.newest),
+  );
   return lacking.map(({ id }) => id);
 }
