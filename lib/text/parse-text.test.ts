@@ -118,9 +118,9 @@ describe('Markdown', () => {
 describe('LaTeX around the maths', () => {
   it('sets short numbered choices side by side', () => {
     const [, block] = parseText(
-      String.raw`값은? \begin{itemize} \item[1] \frac{1}{4} \item[2] 36 \end{itemize}`,
+      String.raw`값은? \begin{itemize} \item[1] \frac{1}{4} \item[2] 36 \item[3] 40 \end{itemize}`,
     );
-    expect(block.choices.map(shown)).toEqual([String.raw`① «\frac{1}{4}»`, '② 36']);
+    expect(block.choices.map(shown)).toEqual([String.raw`① «\frac{1}{4}»`, '② 36', '③ 40']);
   });
 
   it('reads a tabular with merged cells', () => {
