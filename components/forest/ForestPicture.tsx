@@ -61,7 +61,6 @@ const Landscape = memo(function Landscape({ trees, width, height }: Pick<Props, 
 
 const styles = StyleSheet.create({
   frame: {
-    minHeight: 120,
     overflow: 'hidden',
     borderRadius: radius.panel,
     backgroundColor: landscape.sky[0],

@@ -39,12 +39,12 @@ export function BarRow({ name, counts, share, color, rank, detail, ...rest }: Ba
           <AppText variant={rank ? 'strong' : 'small'} style={styles.name}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textMuted" style={styles.counts}>
+          <View style={[styles.line, styles.figures]}><AppText variant="caption" color="textMuted">
             {counts}
           </AppText>
           <AppText variant="action" style={styles.percent}>
             {percent(share)}
-          </AppText>
+          </AppText></View>
         </View>
         <ShareBar parts={[{ share, color }]} />
         {detail ? (
@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
   row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   rank: { minWidth: 22, alignSelf: 'flex-start' },
   body: { flex: 1, gap: 6 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
-  counts: { maxWidth: '45%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  name: { flexShrink: 1 },
+  figures: { flexShrink: 1, marginLeft: 'auto' },
   percent: { minWidth: 34, textAlign: 'right' },
 });

@@ -6,6 +6,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Panel } from '@/components/ui/Panel';
 import { ShortList } from '@/components/ui/ShortList';
 import { useStartReview } from '@/hooks/useStartReview';
+import type { CauseCount } from '@/lib/report/causes';
 import { SESSIONS_TO_RANK, wrongRate, type TagTally } from '@/lib/report/weakness';
 import type { Weakness } from '@/services/report/report';
 
@@ -27,6 +28,9 @@ function useTagFacts() {
 export function Weaknesses({ tags }: { tags: Weakness[] }) {
   const { t } = useTranslation();
   const factsOf = useTagFacts();
+  // A line may break between causes, but not inside one.
+  const causeText = ({ cause, count }: CauseCount) =>
+    `${t(`common.causes.${cause}`)} ${t('report.number', { number: count })}`.replaceAll(' ', '\u00A0');
   return (
     <Panel title={t('report.weaknesses.title')} action={<Period />}>
       <AppText variant="caption" color="textSecondary">
@@ -40,11 +44,7 @@ export function Weaknesses({ tags }: { tags: Weakness[] }) {
           testID="weak-tag"
           rank={index + 1}
           color="wrong"
-          detail={tag.causes
-            .map(({ cause, count }) =>
-              t('report.causes.tallied', { cause: t(`common.causes.${cause}`), number: count }),
-            )
-            .join(' · ')}
+          detail={tag.causes.map(causeText).join(' · ')}
           {...factsOf(tag)}
         />
       ))}

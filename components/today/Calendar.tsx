@@ -19,9 +19,10 @@ import { DayDialog } from './DayDialog';
 export function Calendar({ overview: { today, studied, outlook, exam } }: { overview: Overview }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const [month, setMonth] = useState(monthOf(today));
+  const [monthsAhead, setMonthsAhead] = useState(0);
   const [opened, setOpened] = useState<Day | null>(null);
 
+  const month = shiftMonth(monthOf(today), monthsAhead);
   const weeks = monthGrid(month);
   const forecast = forecastQueue(outlook, daysBetween(today, `${shiftMonth(month, 1)}-01`));
   const coming = new Map(forecast.map(({ day, count }) => [day, count]));
@@ -52,12 +53,12 @@ export function Calendar({ overview: { today, studied, outlook, exam } }: { over
         <IconButton
           icon="chevronLeft"
           label={t('today.calendar.previous')}
-          onPress={() => setMonth(shiftMonth(month, -1))}
+          onPress={() => setMonthsAhead(monthsAhead - 1)}
         />
         <IconButton
           icon="chevronRight"
           label={t('today.calendar.following')}
-          onPress={() => setMonth(shiftMonth(month, 1))}
+          onPress={() => setMonthsAhead(monthsAhead + 1)}
         />
       </View>
       <View aria-hidden style={styles.weekdays}>

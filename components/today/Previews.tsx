@@ -7,6 +7,9 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 import type { Card } from '@/services/questions/cards';
 
 const PLACES = 3;
+/** A card starts at this height, for the smallest tablets, and grows into any room there is. */
+const LEAST_PICTURE = 100;
+const CAPTION = 76;
 
 const open = ({ id }: Card) => router.navigate(`/question/${id}`);
 
@@ -17,17 +20,17 @@ interface Props {
 
 /** The head of a queue. On a phone it scrolls sideways, so that the cards stay readable. */
 export function Previews({ cards, colorOf }: Props) {
-  const { isPhone } = useWindowSize();
+  const { isPhone, fontScale } = useWindowSize();
   if (cards.length === 0) return null;
 
   const places = cards.slice(0, PLACES).map((card) => (
-    <View key={card.id} style={[styles.place, isPhone && styles.fixed]}>
+    <View key={card.id} style={[styles.place, isPhone ? styles.fixed : styles.shared]}>
       <QuestionCard
         testID="queue-preview"
         card={card}
         color={colorOf(card.scope)}
         onPress={open}
-        style={styles.card}
+        style={{ flexGrow: 1, height: LEAST_PICTURE + CAPTION * fontScale }}
       />
     </View>
   ));
@@ -41,7 +44,7 @@ export function Previews({ cards, colorOf }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', marginHorizontal: -space.xs },
-  place: { width: `${100 / PLACES}%`, paddingHorizontal: space.xs },
-  fixed: { width: 232 },
-  card: { flexGrow: 1 },
+  place: { paddingHorizontal: space.xs },
+  shared: { flex: 1 },
+  fixed: { width: 232, minHeight: 200 },
 });

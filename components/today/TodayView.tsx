@@ -38,7 +38,7 @@ export const TodayView = memo(function TodayView({ overview }: { overview: Overv
       <BackupNudge />
     </>
   );
-  const calendar = <Calendar key={today} overview={overview} />;
+  const calendar = <Calendar overview={overview} />;
   const forest = <ForestPreview studied={studied} month={monthOf(today)} />;
   const links = (
     <>
@@ -82,7 +82,7 @@ export const TodayView = memo(function TodayView({ overview }: { overview: Overv
       ) : (
         <>
           {links}
-          {forest}
+          <View style={styles.roomy}>{forest}</View>
           {calendar}
         </>
       )}
@@ -93,6 +93,7 @@ export const TodayView = memo(function TodayView({ overview }: { overview: Overv
 const styles = StyleSheet.create({
   columns: { flexGrow: 1, flexDirection: 'row', gap: space.lg },
   wide: { flex: 1.6, gap: space.md },
+  roomy: { minHeight: 170 },
   even: { flex: 1.3 },
   narrow: { flex: 1, gap: space.md },
 });

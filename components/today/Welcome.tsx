@@ -29,8 +29,8 @@ export function Welcome() {
   const { isPhone } = useWindowSize();
   return (
     <View style={styles.welcome}>
-      <ForestPicture trees={GROVE} style={[styles.picture, { height: isPhone ? 200 : 320 }]} />
-      <AppText variant={isPhone ? 'heading' : 'title'} role="heading" centered>
+      <ForestPicture trees={GROVE} style={styles.picture} />
+      <AppText variant={isPhone ? 'strong' : 'title'} role="heading" centered>
         {t('today.empty.title')}
       </AppText>
       <AppText
@@ -41,7 +41,7 @@ export function Welcome() {
       >
         {t('today.empty.message')}
       </AppText>
-      <View style={styles.actions}>
+      <View style={[styles.actions, !isPhone && styles.inRow]}>
         <Button
           variant="primary"
           icon="camera"
@@ -67,14 +67,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.md,
   },
-  picture: { alignSelf: 'stretch', marginBottom: space.xl },
+  picture: { width: '100%', aspectRatio: 2.3, marginBottom: space.xl },
   notice: { alignSelf: 'stretch' },
   message: { maxWidth: 520 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: space.md,
-    marginVertical: space.lg,
-  },
+  actions: { gap: space.md, marginVertical: space.lg },
+  inRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
