@@ -39,12 +39,14 @@ export function BarRow({ name, counts, share, color, rank, detail, ...rest }: Ba
           <AppText variant={rank ? 'strong' : 'small'} style={styles.name}>
             {name}
           </AppText>
-          <View style={[styles.line, styles.figures]}><AppText variant="caption" color="textMuted">
-            {counts}
-          </AppText>
-          <AppText variant="action" style={styles.percent}>
-            {percent(share)}
-          </AppText></View>
+          <View style={[styles.line, styles.figures]}>
+            <AppText variant="caption" color="textMuted">
+              {counts}
+            </AppText>
+            <AppText variant="action" style={styles.percent}>
+              {percent(share)}
+            </AppText>
+          </View>
         </View>
         <ShareBar parts={[{ share, color }]} />
         {detail ? (

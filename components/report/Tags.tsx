@@ -30,7 +30,10 @@ export function Weaknesses({ tags }: { tags: Weakness[] }) {
   const factsOf = useTagFacts();
   // A line may break between causes, but not inside one.
   const causeText = ({ cause, count }: CauseCount) =>
-    `${t(`common.causes.${cause}`)} ${t('report.number', { number: count })}`.replaceAll(' ', '\u00A0');
+    `${t(`common.causes.${cause}`)} ${t('report.number', { number: count })}`.replaceAll(
+      ' ',
+      '\u00A0',
+    );
   return (
     <Panel title={t('report.weaknesses.title')} action={<Period />}>
       <AppText variant="caption" color="textSecondary">
