@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList, type TextInput } from 'react-native';
 
@@ -19,7 +19,7 @@ import { NoQuestions } from './NoQuestions';
 import { QuestionGrid, type GridProps } from './QuestionGrid';
 
 /** More cards than a screen shows. The page holds one step behind the scroll and two ahead. */
-const STEP = 32;
+const STEP = 24;
 const LONGEST_SEARCH = 200;
 
 function sliceAround(step: number): Slice {
@@ -54,6 +54,11 @@ export function QuestionBrowser({
   const found = useCardPageQuery({ ...query, ...sliceAround(step) }, useWhileFocused());
   const total = useHeld(found.data?.total);
   const { filter, sort } = query;
+
+  const followScroll = useCallback(
+    (position: number) => setStep(Math.max(0, Math.floor(position / STEP))),
+    [],
+  );
 
   function change(changes: Partial<QuestionQuery>) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -128,12 +133,7 @@ export function QuestionBrowser({
           page.total === 0 ? (
             <NoQuestions onClear={isFiltering(filter) ? () => setFilter({}) : undefined} />
           ) : (
-            <QuestionGrid
-              ref={list}
-              page={page}
-              onScrollTo={(position) => setStep(Math.max(0, Math.floor(position / STEP)))}
-              {...grid}
-            />
+            <QuestionGrid ref={list} page={page} onScrollTo={followScroll} {...grid} />
           )
         }
       </Loaded>

@@ -34,24 +34,21 @@ export const QuestionCard = memo(function QuestionCard({
   testID,
 }: Props) {
   const { t } = useTranslation();
-  const dueText = useDueText();
-  const status = [dueText(card), card.chronic && t('common.chronic')].filter(Boolean).join(', ');
+  const due = useDueText()(card);
   return (
     <TouchableRow
       testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       label={card.title}
-      accessibilityHint={status}
+      accessibilityHint={card.chronic ? `${due}, ${t('common.chronic')}` : due}
       onPress={() => onPress(card)}
       onLongPress={onLongPress && (() => onLongPress(card))}
       style={[styles.card, { borderColor: selected ? colors.accent : color }, style]}
     >
       <CardPicture card={card} style={[styles.picture, card.scope !== '' && styles.underScope]} />
       {card.scope ? (
-        <View style={styles.scope}>
-          <Badge label={card.scope} color="text" dotColor={color} />
-        </View>
+        <Badge label={card.scope} color="text" dotColor={color} style={styles.scope} />
       ) : null}
       {selected !== undefined && (
         <View style={[styles.tick, selected && styles.ticked]}>
@@ -64,7 +61,7 @@ export const QuestionCard = memo(function QuestionCard({
         </AppText>
         <View style={styles.facts}>
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.due}>
-            {dueText(card)}
+            {due}
           </AppText>
           {card.chronic && <Icon name="chronic" size={16} color="wrong" />}
           {card.wrongStreakTotal > 0 && (
@@ -87,7 +84,7 @@ const styles = StyleSheet.create({
   },
   picture: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   underScope: { paddingTop: 36 },
-  scope: { position: 'absolute', top: 6, left: 6, right: 40, flexDirection: 'row' },
+  scope: { position: 'absolute', top: 6, left: 6, maxWidth: '74%' },
   tick: {
     position: 'absolute',
     top: 6,

@@ -1,5 +1,5 @@
-import { useMemo, type Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useMemo, type Ref } from 'react';
+import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
 import { useScopeColor } from '@/hooks/useScopeColor';
@@ -45,43 +45,20 @@ function useGridShape() {
 }
 
 /** Lays out the whole result, while holding only the page of cards around the scroll position. */
-export function QuestionGrid({
+export const QuestionGrid = memo(function QuestionGrid({
   page,
-  selectedIds,
-  onPress,
-  onLongPress,
   onScrollTo,
   bottomPadding,
   ref,
+  ...handlers
 }: Props) {
   const { columns, rowHeight, rowsInView, row } = useGridShape();
   const scopeColor = useScopeColor();
-  const rowCount = Math.ceil(page.total / columns);
+  // A new result starts at the top, so the rows there are drawn first and the rest just after.
+  const settled = useDeferredValue(page);
+  const rowsOf = ({ total }: CardPage) => Math.ceil(total / columns);
+  const rowCount = Math.min(rowsOf(page), Math.max(rowsInView, rowsOf(settled)));
   const rows = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount]);
-
-  function renderCell(position: number) {
-    const card = page.cards[position - page.offset];
-    const key = position % columns;
-    if (!card)
-      return (
-        <View
-          key={key}
-          style={[styles.cell, styles.gap, position < page.total && styles.waiting]}
-        />
-      );
-    return (
-      <QuestionCard
-        key={key}
-        testID="question-card"
-        card={card}
-        color={scopeColor(card.scope)}
-        selected={selectedIds?.has(card.id)}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        style={styles.cell}
-      />
-    );
-  }
 
   return (
     <FlatList
@@ -89,9 +66,14 @@ export function QuestionGrid({
       testID="question-grid"
       data={rows}
       renderItem={({ index }) => (
-        <View style={[styles.row, row]}>
-          {Array.from({ length: columns }, (_, column) => renderCell(index * columns + column))}
-        </View>
+        <Row
+          page={index < rowsInView ? page : settled}
+          start={index * columns}
+          columns={columns}
+          scopeColor={scopeColor}
+          style={row}
+          {...handlers}
+        />
       )}
       onScroll={({ nativeEvent }) =>
         onScrollTo(Math.floor(nativeEvent.contentOffset.y / rowHeight) * columns)
@@ -106,7 +88,45 @@ export function QuestionGrid({
       contentContainerStyle={{ paddingBottom: bottomPadding }}
     />
   );
+});
+
+interface RowProps extends Omit<GridProps, 'bottomPadding'> {
+  page: CardPage;
+  start: number;
+  columns: number;
+  scopeColor(scope: string): string;
+  style: ViewStyle;
 }
+
+const Row = memo(function Row({
+  page,
+  start,
+  columns,
+  scopeColor,
+  style,
+  selectedIds,
+  ...presses
+}: RowProps) {
+  function renderCell(_: unknown, column: number) {
+    const card = page.cards[start + column - page.offset];
+    if (!card) {
+      const isComing = start + column < page.total;
+      return <View key={column} style={[styles.cell, styles.gap, isComing && styles.waiting]} />;
+    }
+    return (
+      <QuestionCard
+        key={column}
+        testID="question-card"
+        card={card}
+        color={scopeColor(card.scope)}
+        selected={selectedIds?.has(card.id)}
+        style={styles.cell}
+        {...presses}
+      />
+    );
+  }
+  return <View style={[styles.row, style]}>{Array.from({ length: columns }, renderCell)}</View>;
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AiActions } from '@/components/ai/AiActions';
@@ -31,6 +31,8 @@ export function QuestionScreen({ question }: { question: Question }) {
   const startReview = useStartReview();
   const [aiRequest, setAiRequest] = useState<AiRequest>();
   const [editedText, setEditedText] = useState<TextKind>();
+  // The photo and the schedule show at once, without waiting for maths to be typeset.
+  const isSettled = useDeferredValue(true, false);
 
   const reviewNow = (
     <Button
@@ -42,7 +44,6 @@ export function QuestionScreen({ question }: { question: Question }) {
     />
   );
   const schedule = <SchedulePanel question={question} />;
-  const ai = <AiActions question={question} onOpen={setAiRequest} />;
   const text = <TextPanel question={question} onEdit={() => setEditedText('text')} />;
 
   return (
@@ -89,16 +90,25 @@ export function QuestionScreen({ question }: { question: Question }) {
             <PhotoSlot question={question} role="question" />
             {isPhone && reviewNow}
             {!isWide && schedule}
-            {question.photo && text}
-            <AnswerPanel question={question} onEditText={() => setEditedText('explanationText')} />
+            {isSettled && question.photo && text}
+            {isSettled && (
+              <AnswerPanel
+                question={question}
+                onEditText={() => setEditedText('explanationText')}
+              />
+            )}
           </>
         }
         right={
           <>
             {isWide && schedule}
-            {ai}
-            <SessionHistory question={question} />
-            <KeepOrDelete question={question} />
+            {isSettled && (
+              <>
+                <AiActions question={question} onOpen={setAiRequest} />
+                <SessionHistory question={question} />
+                <KeepOrDelete question={question} />
+              </>
+            )}
           </>
         }
       />

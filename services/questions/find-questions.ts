@@ -73,11 +73,25 @@ export interface CardPage {
   cards: Card[];
 }
 
+async function readSlice(db: Db, query: QuestionQuery & Slice) {
+  const { filter, sort, offset, limit } = query;
+  if (!filter.search) {
+    return { ids: await readQuestionIds(db, query), total: await countQuestions(db, filter) };
+  }
+  // A search reads every text, so one pass both counts and cuts the slice.
+  const rows = await db.all<[string, number]>(sql`
+    with found as materialized (
+      select id, created_at, due_at, wrong_streak_total from questions where ${matching(filter)}
+    )
+    select id, (select count(*) from found) from found as questions
+    order by ${sql.join(ORDERS[sort], sql`, `)} limit ${limit} offset ${offset}
+  `);
+  const total = rows[0]?.[1] ?? (offset === 0 ? 0 : await countQuestions(db, filter));
+  return { ids: rows.map(([id]) => id), total };
+}
+
 export const findCards = (app: AppContext, query: QuestionQuery & Slice): Promise<CardPage> =>
   app.notebook.read(async (db) => {
-    const { filter, offset, limit } = query;
-    const ids = await readQuestionIds(db, query);
-    const isWhole = offset === 0 && ids.length < limit;
-    const total = isWhole ? ids.length : await countQuestions(db, filter);
-    return { total, offset, cards: await readCards(db, ids) };
+    const { ids, total } = await readSlice(db, query);
+    return { total, offset: query.offset, cards: await readCards(db, ids) };
   });

@@ -39,7 +39,7 @@ export const questions = sqliteTable(
   },
   (t) => [
     index('questions_by_due').on(t.archived, t.dueAt, t.createdAt, t.id, t.lastReviewedOn),
-    index('questions_by_age').on(t.archived, t.createdAt, t.id),
+    index('questions_by_age').on(t.archived, t.createdAt, t.id, t.category, t.level),
     index('questions_by_misses').on(t.archived, t.wrongStreakTotal, t.createdAt, t.id),
     index('questions_by_chronic').on(t.chronic, t.archived),
     index('questions_by_scope').on(t.scope, t.archived, t.createdAt, t.id),
