@@ -117,7 +117,7 @@ CREATE TABLE `questions` (
 );
 --> statement-breakpoint
 CREATE INDEX `questions_by_due` ON `questions` (`archived`,`due_at`,`created_at`,`id`,`last_reviewed_on`);--> statement-breakpoint
-CREATE INDEX `questions_by_age` ON `questions` (`archived`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `questions_by_age` ON `questions` (`archived`,`created_at`,`id`,`category`,`level`);--> statement-breakpoint
 CREATE INDEX `questions_by_misses` ON `questions` (`archived`,`wrong_streak_total`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `questions_by_chronic` ON `questions` (`chronic`,`archived`);--> statement-breakpoint
 CREATE INDEX `questions_by_scope` ON `questions` (`scope`,`archived`,`created_at`,`id`);--> statement-breakpoint
