@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { installNativeModule } from './install';
+import { writeOutsideFile } from './outside-files';
 
 interface Item {
   mimeType: string;
@@ -19,9 +19,7 @@ function describe({ mimeType, bytes }: Item) {
   const uri = isIos
     ? `file:///group/${++sent}.png`
     : `content://media/external/images/media/${++sent}`;
-  const file = new File(uri);
-  file.create({ intermediates: true });
-  file.write(bytes);
+  writeOutsideFile(uri, bytes);
   const common = { mimeType, fileName: 'Page #1.png' };
   return isIos
     ? { ...common, path: uri, fileSize: bytes.length, type: 0 }
