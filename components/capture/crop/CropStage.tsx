@@ -34,7 +34,7 @@ export function CropStage(props: Props) {
   const [stage, measure] = useMeasuredSize();
   const uri = useFileUri(props.source.path);
   return (
-    <View style={styles.stage} onLayout={measure}>
+    <View testID="crop-stage" style={styles.stage} onLayout={measure}>
       {stage && uri ? (
         <Surface {...props} uri={uri} box={photoBox(shownSize(props.source), stage)} />
       ) : null}
