@@ -13,6 +13,12 @@ export type Language = (typeof LANGUAGES)[number];
 
 const isLanguage = (code: unknown): code is Language => LANGUAGES.some((known) => known === code);
 
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
+/** i18next's own builds and keeps a formatter for each new set of values. */
+const formatNumber = (value: number, language = 'en') =>
+  (numberFormats[language] ??= new Intl.NumberFormat(language)).format(value);
+
 /** The learner's choice if there is one, or else the first of the device's that we speak. */
 export function showLanguage(choice?: unknown): void {
   const wanted = [choice, ...getLocales().map((locale) => locale.languageCode)];
@@ -29,4 +35,5 @@ export function showLanguage(choice?: unknown): void {
     // Views show text as text, and the print document escapes for itself.
     interpolation: { escapeValue: false },
   });
+  i18next.services.formatter?.add('number', formatNumber);
 }

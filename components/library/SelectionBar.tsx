@@ -1,10 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useBackPress } from '@/hooks/useBackPress';
 import { useHideAddButton } from '@/hooks/useBottomClearance';
@@ -61,16 +63,19 @@ export function SelectionBar({ query, selectedIds, onChange }: Props) {
 
   return (
     <ActionBar>
-      <AppText variant="action" aria-live="polite">
-        {t('library.selection.count', { count: ids.length })}
-      </AppText>
-      <Button pill variant="plain" label={t('common.selectAll')} onPress={selectAll} />
+      <View style={[styles.summary, isPhone && styles.ownLine]}>
+        <AppText variant="small" color="textSecondary" aria-live="polite">
+          {t('library.selection.count', { count: ids.length })}
+        </AppText>
+        <Button pill variant="plain" label={t('common.selectAll')} onPress={selectAll} />
+      </View>
       {actions.map(({ icon, ...action }) => (
         <Button
           key={icon}
           pill
           icon={isPhone ? undefined : icon}
           disabled={ids.length === 0}
+          style={isPhone && styles.tight}
           {...action}
         />
       ))}
@@ -78,3 +83,9 @@ export function SelectionBar({ query, selectedIds, onChange }: Props) {
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  ownLine: { width: '100%', paddingLeft: space.md },
+  tight: { flexGrow: 1, paddingHorizontal: space.sm },
+});
