@@ -3,7 +3,7 @@ import { MADE_UP_KEY, says } from '@/dev/ai/gemini-replies';
 
 import { addQuestion, takeWholePhoto } from './support/add-question';
 import { openNewestQuestion, saveKey, startOnQuestion } from './support/ai';
-import { answerDialog, button, field, shown, text } from './support/app';
+import { answerDialog, button, field, openSample, shown, text } from './support/app';
 import { interceptGemini } from './support/gemini';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -53,6 +53,14 @@ test('acceptance 7: offline, a question is saved without text and the message is
   gemini.reply(says(CANNED_REPLIES.transcribe));
   await button(page, 'Try again').click();
   await expect(text(page, 'Evaluate')).toBeVisible();
+});
+
+test('without a key, a tap on Check my working brings up the hint', async ({ page }) => {
+  await openSample(page, 10);
+  await button(page, 'Start review').click();
+  await expect(button(page, 'Check my working')).toBeDisabled();
+  await button(page, 'Check my working').click({ force: true });
+  await expect(text(page, HINT)).toBeVisible();
 });
 
 test('a key is pasted, tested and removed', async ({ page, context }) => {

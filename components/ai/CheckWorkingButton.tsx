@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { useHasApiKey } from '@/hooks/useApiKey';
@@ -26,20 +26,19 @@ export function CheckWorkingButton({ onPress, disabled, compact }: Props) {
     disabled: disabled || !hasKey,
     onPress,
   } as const;
-  const button = compact ? <IconButton {...shared} /> : <Button pill {...shared} />;
-  if (hasKey) return button;
 
-  // A bar has no room for the hint, so a tap on the disabled button brings it up.
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      style={styles.catcher}
-      onPress={() => toast.show(hint)}
-    >
-      {button}
-    </Pressable>
+    <View>
+      {compact ? <IconButton {...shared} /> : <Button pill {...shared} />}
+      {/* A bar has no room for the hint, so a tap on the disabled button brings it up. */}
+      {hasKey === false && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => toast.show(hint)}
+        />
+      )}
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ catcher: { pointerEvents: 'box-only' } });

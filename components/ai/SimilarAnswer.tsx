@@ -46,11 +46,7 @@ function ProblemCard({ sourceId, problem, isSaved }: CardProps) {
   const [save, isSaving] = useAction(() => saveProblem({ sourceId, problem }).unwrap());
 
   return (
-    <Panel
-      testID="similar-problem"
-      title={problem.title}
-      action={isSaved && <Badge icon="check" color="correct" label={t('common.saved')} />}
-    >
+    <Panel testID="similar-problem" title={problem.title}>
       <RichText text={problem.question} tone="dark" />
       {showsSolution && (
         <View style={styles.solution}>
@@ -83,11 +79,15 @@ function ProblemCard({ sourceId, problem, isSaved }: CardProps) {
             onPress={save}
           />
         )}
+        {isSaved && (
+          <Badge icon="check" color="correct" label={t('common.saved')} style={styles.saved} />
+        )}
       </ActionRow>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  saved: { alignSelf: 'center' },
   solution: { gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
 });
