@@ -1,29 +1,37 @@
 import type { Block } from './blocks';
-import { boxAround, heightOf, isCentredIn, widthOf } from './box';
+import { boxAround, heightOf, isCentredIn, widthOf, type Box } from './box';
 import { isLettering } from './marks';
 import type { Page } from './page';
 import { quantile, shareOf } from './statistics';
 
 /** False for a picture of something else, where few marks form lines, and for a sideways page. */
-export function looksLikeText({ marks, sentences, unit }: Page): boolean {
+export function looksLikeText({ marks, sentences, outline, unit }: Page): boolean {
   const lettering = marks.filter((mark) => !mark.isColoured && isLettering(mark, unit));
   const spaces = sentences.flatMap((line) =>
     line.marks.slice(1).map((mark, i) => mark.left - line.marks[i]!.right),
   );
+  if (!sentences.some((line) => widthOf(line) > Math.min(16 * unit, widthOf(outline) / 5))) return false;
   // Sideways, letters of neighbouring lines can line up, but none is as close as within a word.
   return spaces.length >= 0.18 * lettering.length && quantile(spaces, 0.3) < 0.42 * unit;
 }
 
-/** Lines start level with one another and end where they will, unless the page is upside down. */
+/** Lines start on a margin and end where they will, unless the page is upside down. */
 export function looksUpsideDown({ sentences, unit }: Page): boolean {
-  const alignment = (side: 'left' | 'right') => {
-    const edges = sentences.map((line) => line[side]);
-    return shareOf(
-      edges,
-      (x) => edges.filter((other) => Math.abs(other - x) < unit / 4).length > 2,
-    );
-  };
-  return sentences.length >= 12 && alignment('right') > 1.5 * alignment('left') + 0.05;
+  const aligned = (lines: readonly Box[], side: 'left' | 'right', reach: number) =>
+    lines.filter((line) =>
+      sentences.some(
+        (other) =>
+          other !== line &&
+          Math.abs(other[side] - line[side]) < 0.25 * unit &&
+          Math.abs(other.top - line.top) < reach * unit,
+      ),
+    ).length;
+  const endTogether = (lines: readonly Box[], reach: number) =>
+    aligned(lines, 'right', reach) > 1.5 * aligned(lines, 'left', reach) + 3;
+  // In justified text, only the short lines tell.
+  const fullWidth = quantile(sentences.map(widthOf), 0.9);
+  const short = sentences.filter((line) => widthOf(line) < 0.8 * fullWidth);
+  return endTogether(sentences, 30) || endTogether(short, 3);
 }
 
 /** Whether the picture was already cut down to one question. */
@@ -32,7 +40,7 @@ export function isOneQuestion(blocks: readonly Block[], page: Page): boolean {
   if (widthOf(outline) > 80 * unit) return false;
   if (widthOf(outline) < 20 * unit) return true;
   const lettering = page.marks.filter((mark) => isLettering(mark, unit));
-  const text = boxAround(blocks.length > 0 ? blocks : lettering);
+  const text = boxAround(blocks.length > 0 ? blocks : page.sentences);
   const fillsPicture =
     widthOf(text) > 0.65 * widthOf(outline) &&
     heightOf(text) > 0.5 * heightOf(outline) &&
