@@ -9,7 +9,7 @@ import { asFile } from './support/pictures';
 import { expect, expectAccessible, test } from './support/test';
 
 const size = { width: 600, height: 300 };
-const MARKS = { red: [100, 200], pencil: [300, 200], answer: [500, 200] };
+const MARKS = { red: [100, 150], pencil: [300, 150], answer: [500, 150] };
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 
@@ -47,7 +47,7 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await addQuestion(page, { title: 'Marked', photo: await asFile(sharp(await underLamp(sheet))) });
   await shown(page, 'question-card').click();
-  await button(page, 'Retouch').click();
+  await button(page, 'Hide marks').click();
   await expectMarks(page, ['red', 'pencil', 'answer']);
 });
 
@@ -57,9 +57,9 @@ test('an old answer is hidden, and every step can be changed later', async ({ pa
 
   await toggle(page, 'Fade red and blue pen').click();
   await expectMarks(page, ['pencil', 'answer']);
-  await drag(page, [270, 200], [330, 200]);
+  await drag(page, [270, 150], [330, 150]);
   await page.getByRole('radio', { name: 'Box' }).click();
-  await drag(page, [540, 220], [460, 180]);
+  await drag(page, [540, 170], [460, 130]);
   await expectMarks(page, []);
   await button(page, 'Undo').click();
   await expectMarks(page, ['answer']);
@@ -68,14 +68,14 @@ test('an old answer is hidden, and every step can be changed later', async ({ pa
   await button(page, 'Redo').click();
   await button(page, 'Done').click();
 
-  await button(page, 'Retouch').click();
+  await button(page, 'Hide marks').click();
   await expectMarks(page, []);
   await toggle(page, 'Fade red and blue pen').click();
   await button(page, 'Undo').click();
   await expectMarks(page, ['red', 'answer']);
   await button(page, 'Cancel').click();
   await answerDialog(page, 'Discard');
-  await button(page, 'Retouch').click();
+  await button(page, 'Hide marks').click();
   await expectMarks(page, []);
 });
 
