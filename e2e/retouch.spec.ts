@@ -79,7 +79,9 @@ test('an old answer is hidden, and every step can be changed later', async ({ pa
   await expectMarks(page, []);
 });
 
-test('two fingers zoom without painting, and a tap then lands where it is made', async ({ page }) => {
+test('two fingers zoom without painting, and a tap then lands where it is made', async ({
+  page,
+}) => {
   const { x, y } = await onScreen(page, MARKS.pencil);
   const session = await page.context().newCDPSession(page);
   const touch = (type, ...offsets) =>

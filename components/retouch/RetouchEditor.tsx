@@ -144,6 +144,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   tools: { columnGap: space.xxl, paddingHorizontal: space.sm },
-  stage: { flex: 1 },
+  stage: { flex: 1, marginVertical: space.xs },
   hint: { padding: space.sm, paddingBottom: space.md },
 });

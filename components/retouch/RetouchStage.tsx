@@ -2,16 +2,27 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  State,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 
 import type { Point, Size } from '@/lib/geometry/shapes';
-import type { Steer } from '@/lib/ink/viewport';
+import { gripOf, steerBetween } from '@/lib/ink/contact';
 import type { Cover, Position, RetouchAction } from '@/lib/retouch/retouching';
-import { placePicture, WHOLE_PICTURE, zoomed } from '@/lib/retouch/zoom';
+import { placePicture, WHOLE_PICTURE, zoomed, type Zoom } from '@/lib/retouch/zoom';
 import { sizeOf } from '@/services/photos/raster';
 
 import { RetouchCanvas } from './RetouchCanvas';
 import { BRUSH_WIDTHS, type Tool } from './WhiteOutTools';
+
+interface Hold {
+  zoom: Zoom;
+  /** While two fingers are down. */
+  grip?: ReturnType<typeof gripOf>;
+}
 
 interface Props {
   image: SkImage;
@@ -26,7 +37,7 @@ interface Props {
 /** One finger or a pen covers; two fingers zoom and move the picture. */
 export function RetouchStage({ image, stage, covers, drawing, tool, dispatch }: Props) {
   const { t } = useTranslation();
-  const [zoom, setZoom] = useState(WHOLE_PICTURE);
+  const [{ zoom }, setHold] = useState<Hold>({ zoom: WHOLE_PICTURE });
   const picture = sizeOf(image);
   const place = placePicture(picture, stage, zoom);
 
@@ -45,31 +56,31 @@ export function RetouchStage({ image, stage, covers, drawing, tool, dispatch }: 
     dispatch({ type: 'begin', cover });
   }
 
-  const steer = (move: Steer) => setZoom((before) => zoomed(picture, stage, before, move));
+  function followFingers({ allTouches: [first, second] }: GestureTouchEvent) {
+    if (!first || !second) return;
+    const grip = gripOf({ at: first }, { at: second });
+    setHold((before) => ({
+      grip,
+      zoom: zoomed(picture, stage, before.zoom, steerBetween(before.grip ?? grip, grip)),
+    }));
+  }
+  const letGo = () => setHold((before) => ({ zoom: before.zoom }));
 
-  const draw = Gesture.Pan()
-    .withTestId('white-out')
+  const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onBegin(begin)
-    .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && dispatch({ type: 'abandon' }))
+    .onTouchesDown(({ numberOfTouches }) => {
+      letGo();
+      if (numberOfTouches > 1) dispatch({ type: 'abandon' });
+    })
+    .onTouchesMove(followFingers)
+    .onTouchesUp(letGo)
     .onUpdate((point) => dispatch({ type: 'drag', to: onPicture(point) }))
     .onFinalize(({ state }) => dispatch({ type: state === State.CANCELLED ? 'abandon' : 'lift' }));
-  const slide = Gesture.Pan()
-    .runOnJS(true)
-    .minPointers(2)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) =>
-      steer({ from: { x: 0, y: 0 }, to: { x: changeX, y: changeY }, spread: 1 }),
-    );
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ focalX: x, focalY: y, scaleChange }) =>
-      steer({ from: { x, y }, to: { x, y }, spread: scaleChange }),
-    );
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(draw, slide, pinch)}>
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"

@@ -17,17 +17,11 @@ export function textLine(x: number, y: number, width: number): string {
   return stroke(letters.join(''));
 }
 
-export const rule = (x: number, from: number, to: number): string => stroke(`M${x} ${from}V${to}`);
+const rule = (x: number, from: number, to: number): string => stroke(`M${x} ${from}V${to}`);
 
 export const penStroke = (path: string, colour: string): string => stroke(path, colour, 2.5);
 
-export interface DrawnQuestion {
-  svg: string;
-  /** Around it with a little room, clockwise. */
-  corners: Point[];
-}
-
-/** A number at `x`, and lines that hang from it by `indent`. The last line is short. */
+/** A number at `x`, and lines that hang from it by `indent`, with the corners of its frame. */
 export function question(x: number, top: number, lines: number, { width = 300, indent = 18 } = {}) {
   const baseline = top + 10;
   const number =
@@ -44,10 +38,10 @@ export function question(x: number, top: number, lines: number, { width = 300, i
     { x: x + width, y: bottom },
     { x: x - 6, y: bottom },
   ];
-  return { svg: number + text.join(''), corners } satisfies DrawnQuestion;
+  return { svg: number + text.join(''), corners };
 }
 
-export const PAGE: Size = { width: 800, height: 1100 };
+const PAGE: Size = { width: 800, height: 1100 };
 
 /** Six questions in reading order, with a head and a foot around them. */
 export function twoColumnPage({ divided = true } = {}) {

@@ -15,24 +15,31 @@ export interface Row extends Box {
   isPrinted: boolean;
 }
 
+/** A lone blot in the margin, which must not pass for the number of the row beside it. */
+function isStray(line: Line, marks: readonly Mark[], unit: number): boolean {
+  if (widthOf(line) >= 1.2 * unit) return false;
+  const near = marks.filter(
+    (mark) =>
+      mark.top < line.bottom &&
+      mark.bottom > line.top &&
+      mark.left >= line.left &&
+      mark.left < line.right + 3.5 * unit,
+  );
+  const next = near.filter(
+    (mark) => mark.left > line.right && !isSpeck(mark, unit) && heightOf(mark) < 4 * unit,
+  );
+  if (next.length === 0) return true;
+  const isFar = next.every((mark) => mark.left > line.right + 2.6 * unit);
+  return isFar && !opensWithNumber(near, line.marks[0]!);
+}
+
 function joinLines(lines: readonly Line[], marks: readonly Mark[], unit: number): Line[][] {
   const rows: Line[][] = [];
-  // A lone blot in the margin must not pass for the number of the row beside it.
-  const isStray = (line: Line) =>
-    widthOf(line) < 1.2 * unit &&
-    !marks.some(
-      (mark) =>
-        mark.left > line.right &&
-        mark.left < line.right + 3.5 * unit &&
-        mark.top < line.bottom &&
-        mark.bottom > line.top &&
-        !isSpeck(mark, unit),
-    );
   for (const line of lines) {
     const level = centreY(line.marks[0]!);
     const row = rows.find((parts) => Math.abs(parts[parts.length - 1]!.level - level) < 0.6 * unit);
     if (row) row.push(line);
-    else if (!isStray(line)) rows.push([line]);
+    else if (!isStray(line, marks, unit)) rows.push([line]);
   }
   return rows;
 }
@@ -77,7 +84,10 @@ export function findRows(lines: readonly Line[], marks: readonly Mark[], page: P
       gap: (top - above) / unit,
       isBoxed: beside.some((mark) => mark.left < left) && beside.some((mark) => mark.right > right),
       isNumbered,
-      isPrinted: isEven(words) || parts.some((part) => part.marks.length > 3 && isEven(part.marks)),
+      isPrinted:
+        (isNumbered && top - above > 5 * unit) ||
+        isEven(words) ||
+        parts.some((part) => part.marks.length > 3 && isEven(part.marks)),
     };
   }
 

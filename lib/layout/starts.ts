@@ -17,7 +17,7 @@ function findMargin(anchors: readonly Row[], rows: readonly Row[], unit: number)
   const outermost = lefts[0] ?? Infinity;
   if (numbersAt(outermost) > 0) return outermost;
   const holdsQuestions = (x: number) =>
-    numbersAt(x) >= Math.max(2, 0.35 * rowsAt(x).length) ||
+    numbersAt(x) >= Math.max(3, 0.35 * rowsAt(x).length) ||
     (rowsAt(x).length > 2 * rowsAt(outermost).length &&
       shareOf(rowsAt(x), (row) => row.gap > 5) > 0.6);
   return lefts.find((x) => x < outermost + 4 * unit && holdsQuestions(x)) ?? outermost;
@@ -61,10 +61,10 @@ export function findStarts(allRows: readonly Row[], unit: number): Starts {
 
   if (flush.length < 0.4 * rows.length || shareOf(flush, hangs) > 0.6) {
     // A row with every sign of a start may be a little off the margin of a creased page.
-    const isPlain = (row: Row) =>
+    const isCertain = (row: Row) =>
       isSetOff(row) && hang(row) >= (row.isNumbered ? HANGING_INDENT : 1.6);
     const outdented = rows.filter(
-      (row) => Math.abs(indent(row)) < (isPlain(row) ? 0.8 : SAME_MARGIN),
+      (row) => Math.abs(indent(row)) < (isCertain(row) ? 0.8 : SAME_MARGIN),
     );
     // Where blanks part the questions, an outdented row without one is only a ticked choice.
     const isSpaced = shareOf(outdented.slice(1), isSetOff) >= 0.3 || outdented.length < 3;

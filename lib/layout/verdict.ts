@@ -10,7 +10,8 @@ export function looksLikeText({ marks, sentences, outline, unit }: Page): boolea
   const spaces = sentences.flatMap((line) =>
     line.marks.slice(1).map((mark, i) => mark.left - line.marks[i]!.right),
   );
-  if (!sentences.some((line) => widthOf(line) > Math.min(16 * unit, widthOf(outline) / 5))) return false;
+  if (!sentences.some((line) => widthOf(line) > Math.min(16 * unit, widthOf(outline) / 5)))
+    return false;
   // Sideways, letters of neighbouring lines can line up, but none is as close as within a word.
   return spaces.length >= 0.18 * lettering.length && quantile(spaces, 0.3) < 0.42 * unit;
 }
