@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { Point, Size } from '@/lib/geometry/shapes';
+import type { Size } from '@/lib/geometry/shapes';
 
 /** Letters are 10 tall and 8 apart, and are drawn as paths so that no font is needed. */
 const LETTERS = ['v-10h5v10', 'h5v-10h-5z', 'v-10l5 10v-10', 'h5v-5h-5v-5h5'];

@@ -18,6 +18,7 @@ function findMargin(anchors: readonly Row[], rows: readonly Row[], unit: number)
   if (numbersAt(outermost) > 0) return outermost;
   const holdsQuestions = (x: number) =>
     numbersAt(x) >= Math.max(3, 0.35 * rowsAt(x).length) ||
+    rowsAt(x).filter((row) => row.isNumbered && row.gap > 1.3).length >= 2 ||
     (rowsAt(x).length > 2 * rowsAt(outermost).length &&
       shareOf(rowsAt(x), (row) => row.gap > 5) > 0.6);
   return lefts.find((x) => x < outermost + 4 * unit && holdsQuestions(x)) ?? outermost;
