@@ -1,3 +1,4 @@
+import { keychain } from '@/dev/native/secure-store';
 import { nativeDatabases } from '@/dev/native/sqlite';
 
 import { File, Paths } from 'expo-file-system';
@@ -5,6 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { deviceDatabases } from './database/device-databases';
 import { deviceFiles } from './files/device-files';
 import { devicePreferences } from './preferences/device-preferences';
+import { deviceSecrets } from './secrets/device-secrets';
 
 test('files are written, copied in, listed, measured and removed by relative path', async () => {
   const picked = new File(Paths.cache, 'picked.jpg');
@@ -49,4 +51,12 @@ test('preferences keep their types until they are cleared', async () => {
   expect(await devicePreferences.readAll()).toEqual({ pen: { width: 2 } });
   await devicePreferences.clear();
   expect(await devicePreferences.readAll()).toEqual({});
+});
+
+test('the API key is kept in secure storage, for this device only', async () => {
+  await deviceSecrets.writeApiKey('a-key');
+  expect(await deviceSecrets.readApiKey()).toBe('a-key');
+  expect([...keychain.values()]).toEqual([{ value: 'a-key', options: { keychainAccessible: 1 } }]);
+  await deviceSecrets.removeApiKey();
+  expect(await deviceSecrets.readApiKey()).toBeNull();
 });

@@ -5,7 +5,7 @@ import { definePreference, selectPreference, setPreference } from './preferences
 import type { AppThunk } from './store';
 
 /** After one refusal Android would prompt again, and reports just what it did before any prompt. */
-export const hasPromptedPreference = definePreference('notifications-prompted', false);
+export const hasRefusedPreference = definePreference('notifications-refused', false);
 
 const remindersApi = api
   .enhanceEndpoints({ addTagTypes: ['NotificationPermission'] })
@@ -24,12 +24,13 @@ export const { useMissingPermissionQuery, useReminderRevisionQuery } = reminders
 
 export const recheckPermission = () => remindersApi.util.invalidateTags(['NotificationPermission']);
 
-/** Shows the system's prompt if there is something to be reminded of, and only ever once. */
+/** Shows the system's prompt if there is something to be reminded of, but never after a refusal. */
 export const promptForPermission =
   (): AppThunk<Promise<void>> => async (dispatch, getState, app) => {
-    if (selectPreference(getState(), hasPromptedPreference)) return;
+    if (selectPreference(getState(), hasRefusedPreference)) return;
     if ((await missingPermission(app)) !== 'askable') return;
     await app.notifier.requestPermission();
+    const hasRefused = (await app.notifier.permission()) === 'askable';
     dispatch(recheckPermission());
-    await dispatch(setPreference(hasPromptedPreference, true));
+    await dispatch(setPreference(hasRefusedPreference, hasRefused));
   };

@@ -8,7 +8,7 @@ import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import { usePreference } from '@/hooks/usePreference';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import {
-  hasPromptedPreference,
+  hasRefusedPreference,
   promptForPermission,
   useMissingPermissionQuery,
 } from '@/store/reminders-api';
@@ -18,12 +18,12 @@ export function ReminderBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const missing = useHeld(useMissingPermissionQuery(undefined, useWhileFocused()).data);
-  const [hasPrompted] = usePreference(hasPromptedPreference);
+  const [hasRefused] = usePreference(hasRefusedPreference);
   const [prompt] = useAction(() => dispatch(promptForPermission()));
   const openSettings = useOpenSystemSettings();
   if (!missing) return null;
 
-  return missing === 'askable' && !hasPrompted ? (
+  return missing === 'askable' && !hasRefused ? (
     <Banner
       icon="bell"
       message={t('reminders.permission.askable')}

@@ -1,5 +1,6 @@
 import { resetNotifications } from './notifications';
 import { writeOutsideFile } from './outside-files';
+import { keychain } from './secure-store';
 import { shareIntent } from './share-intent';
 import { nativeDatabases } from './sqlite';
 
@@ -33,6 +34,7 @@ export async function installAfresh(): Promise<void> {
   resetNotifications();
   Object.assign(shareIntent, { held: null, link: null });
   nativeDatabases.stored.clear();
+  keychain.clear();
   Paths.document.list().forEach((entry) => entry.delete());
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
   setPictureDisk({
