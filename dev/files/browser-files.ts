@@ -5,13 +5,15 @@ import { getFile, pathsUnder, putFile, removeFiles, totalSize } from './indexed-
 
 /** Each object URL holds its file in memory, so only the latest are kept. */
 const LIVE_URLS = 300;
+/** An image that was just given a URL may not have started to load it. */
+const GRACE_MS = 10_000;
 
 const urls = new Map<string, string>();
 
 function forgetUrls(path: string) {
   for (const [file, url] of urls) {
     if (!isWithin(path, file)) continue;
-    URL.revokeObjectURL(url);
+    setTimeout(() => URL.revokeObjectURL(url), GRACE_MS);
     urls.delete(file);
   }
 }
