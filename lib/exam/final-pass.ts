@@ -7,8 +7,8 @@ export interface Coverage {
   unseen: number;
   /** Whether each question is unseen, in queue order, as far as the queue could get in time. */
   unseenInQueue: readonly boolean[];
-  /** How many had their first result of the stretch today, outside the due queue. */
-  doneToday: number;
+  /** When each was due, of those that stopped being unseen today outside the due queue. */
+  seenToday: readonly Day[];
 }
 
 export interface FinalPass {
@@ -58,10 +58,15 @@ function evenShare(total: number, rooms: readonly number[]): number {
 
 /** For a day of the stretch. It keeps no state, so a missed day is spread over those left. */
 export function planFinalPass(outlook: QueueOutlook, examDay: Day, coverage: Coverage): FinalPass {
-  const { unseen, unseenInQueue, doneToday } = coverage;
+  const { unseen, unseenInQueue, seenToday } = coverage;
   const queues = forecastQueue(outlook, daysBetween(outlook.today, examDay));
   const reach = sum(queues.map(({ count }) => count));
   const remaining = unseen - unseenInQueue.slice(0, reach).filter(Boolean).length;
+
+  // Practice on a question that was coming anyway is no part of the pass, unless the queue is full
+  // to the end, and so has a place freed by it.
+  const isFull = queues.at(-1)?.count === DAILY_CAP;
+  const doneToday = seenToday.filter((dueAt) => isFull || dueAt >= examDay).length;
 
   // Planned as at the start of the day, so that finishing today's share brings no second one.
   const total = remaining + doneToday;
@@ -69,7 +74,7 @@ export function planFinalPass(outlook: QueueOutlook, examDay: Day, coverage: Cov
   const share = evenShare(total, withReturns(loads, total / loads.length).map(roomLeft));
 
   const [loadToday = DAILY_CAP, ...laterLoads] = loads;
-  const roomToday = roomLeft(loadToday + doneToday);
+  const roomToday = roomLeft(loadToday + seenToday.length);
   return {
     today: Math.max(0, Math.min(share - doneToday, roomToday, remaining)),
     doneToday,

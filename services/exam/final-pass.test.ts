@@ -89,4 +89,19 @@ test('takes early the questions that the cap would push past the exam', async ()
   await examIn(3);
   expect(await finalPass()).toMatchObject({ today: 3, remaining: 6, shortfall: 0 });
   expect(await finalPassQueue(app)).toEqual(ids.slice(50, 53));
+
+  for (const id of ids.slice(50, 53)) await mark(app, id, 'correct', { origin: 'manual' });
+  expect(await finalPass()).toMatchObject({ today: 0, doneToday: 3, remaining: 3 });
+});
+
+test('other practice counts towards the share only if the pass needed that question', async () => {
+  const [needed] = await add(20);
+  const coming = await add(3, []);
+  app.clock.advanceDays(25);
+  await examIn(10);
+
+  for (const id of coming) await mark(app, id, 'correct', { origin: 'manual' });
+  expect(await finalPass()).toMatchObject({ today: 2, doneToday: 0 });
+  await mark(app, needed, 'correct', { origin: 'paper' });
+  expect(await finalPass()).toMatchObject({ today: 1, doneToday: 1 });
 });

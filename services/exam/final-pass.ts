@@ -4,6 +4,7 @@ import type { Day } from '@/lib/calendar/day';
 import { planFinalPass, type Coverage, type FinalPass } from '@/lib/exam/final-pass';
 import { examPhase, STRETCH_DAYS, stretchStart } from '@/lib/exam/plan';
 import { DAILY_CAP, type QueueOutlook } from '@/lib/schedule/daily-cap';
+import { replayMarks, type Mark } from '@/lib/schedule/progress';
 import { today, type AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
 import { questions } from '@/services/database/schema/questions';
@@ -17,6 +18,23 @@ const isActive = eq(questions.archived, false);
 const isUnseen = (examDay: Day) =>
   sql`coalesce(${questions.lastReviewedOn}, '') < ${stretchStart(examDay)}`;
 
+/** A result overwrites the due date, so the one before it is replayed from the history. */
+async function readSeenToday(db: Db, day: Day, examDay: Day): Promise<Day[]> {
+  const isFirstOfStretch = sql`sessions.number = (
+    select min(number) from sessions as other
+    where other.question_id = sessions.question_id and other.day >= ${stretchStart(examDay)})`;
+  const earlier = sql<string>`(
+    select json_group_array(json_object('day', other.day, 'result', other.result) order by other.number)
+    from sessions as other
+    where other.question_id = sessions.question_id and other.number < sessions.number)`;
+  const rows = await db
+    .select({ addedOn: questions.addedOn, earlier })
+    .from(sessions)
+    .innerJoin(questions, eq(questions.id, sessions.questionId))
+    .where(and(eq(sessions.day, day), ne(sessions.origin, 'review'), isFirstOfStretch));
+  return rows.map((row) => replayMarks(row.addedOn, JSON.parse(row.earlier) as Mark[]).dueAt);
+}
+
 export async function readCoverage(db: Db, day: Day, examDay: Day): Promise<Coverage> {
   const queue = await db
     .select({ unseen: isUnseen(examDay).mapWith(Boolean) })
@@ -24,16 +42,10 @@ export async function readCoverage(db: Db, day: Day, examDay: Day): Promise<Cove
     .where(and(isActive, lt(questions.dueAt, examDay)))
     .orderBy(...ORDERS.due)
     .limit(STRETCH_DAYS * DAILY_CAP);
-  const isFirstOfStretch = sql`sessions.number = (
-    select min(number) from sessions as other
-    where other.question_id = sessions.question_id and other.day >= ${stretchStart(examDay)})`;
   return {
     unseen: await db.$count(questions, and(isActive, isUnseen(examDay))),
     unseenInQueue: queue.map(({ unseen }) => unseen),
-    doneToday: await db.$count(
-      sessions,
-      and(eq(sessions.day, day), ne(sessions.origin, 'review'), isFirstOfStretch),
-    ),
+    seenToday: await readSeenToday(db, day, examDay),
   };
 }
 

@@ -27,8 +27,8 @@ export const dailyWorkload = (app: AppContext, days: number): Promise<Workload[]
       const outlook = day === first ? outlookNow : { ...outlookNow, today: day, capUsed: 0 };
       const due = forecastQueue(outlook, 1)[0]?.count ?? 0;
       if (!coverage || !stretch.includes(day)) return { day, due, finalPass: 0 };
-      const doneToday = day === first ? coverage.doneToday : 0;
-      const pass = planFinalPass(outlook, examDay, { ...coverage, doneToday });
+      const seenToday = day === first ? coverage.seenToday : [];
+      const pass = planFinalPass(outlook, examDay, { ...coverage, seenToday });
       return { day, due, finalPass: pass.today };
     });
   });
