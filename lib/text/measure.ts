@@ -21,7 +21,7 @@ const largest = (values: readonly number[]) => values.reduce((a, b) => Math.max(
 const stacked = (heights: number[], gap: number) =>
   sum(heights) + gap * Math.max(0, heights.length - 1);
 
-/** Fonts differ from one device to the next, so this leans to the widest of them. */
+/** Fonts differ from one device to the next, so this leans to the wider ones. */
 function charWidth(char: string): number {
   if (char >= '\u2190') return 1;
   if (" .,:;'!|()[]fijlrt".includes(char)) return 0.34;
@@ -108,7 +108,7 @@ function blockHeight(block: Block, width: number): number {
   }
 }
 
-/** About how tall a text is at a given width, without laying it out. It errs on the tall side. */
+/** About how tall a text is at a given width, without laying it out. */
 export function estimateHeight(blocks: readonly Block[], width: number): number {
   const heights = blocks.map((block) => blockHeight(block, Math.max(1, width)));
   return stacked(heights, METRICS.blockGap);

@@ -9,7 +9,7 @@ import type { AppContext } from '@/services/context';
 
 import { mapInSlices } from './in-slices';
 
-const PRINT_DPI = 220;
+const PRINT_DPI = 200;
 /** A picture is left as it is unless shrinking would take it below this share of its width. */
 const WORTH_SHRINKING = 0.8;
 /** Characters of base64 for all of a document's pictures. */
