@@ -5,7 +5,8 @@ import sharp from 'sharp';
 
 import { stageGallery } from '@/dev/photos/native-pictures';
 import { renderApp } from '@/dev/testing/render-app';
-import { createTestServices } from '@/dev/testing/test-app';
+import { createTestApp, createTestServices } from '@/dev/testing/test-app';
+import { questions } from '@/services/database/schema/questions';
 
 const PATIENCE = { timeout: 30_000 };
 
@@ -14,6 +15,9 @@ async function press(name) {
   await act(async () => fireEvent.press(button));
 }
 
+const layOut = async (testId, layout) =>
+  fireEvent(await screen.findByTestId(testId, {}, PATIENCE), 'layout', { nativeEvent: { layout } });
+
 /** A touch that never moves ends as a failed pan. */
 const tap = (x, y) =>
   fireGestureHandler(
@@ -21,7 +25,7 @@ const tap = (x, y) =>
     [State.BEGAN, State.FAILED].map((state) => ({ state, x, y })),
   );
 
-test('four taps crop a photo, and saving leaves no draft behind', async () => {
+test('a photo is cropped and saved, falls due the next day, and moves up a box', async () => {
   const services = createTestServices();
   const create = { width: 800, height: 600, channels: 3, background: 'white' };
   stageGallery(services.files, [await sharp({ create }).jpeg().toBuffer()]);
@@ -30,10 +34,7 @@ test('four taps crop a photo, and saving leaves no draft behind', async () => {
   await press('Choose from gallery');
 
   // With its margin of 26, the stage shows the photo at half size.
-  const layout = { width: 452, height: 352 };
-  fireEvent(await screen.findByTestId('crop-stage', {}, PATIENCE), 'layout', {
-    nativeEvent: { layout },
-  });
+  await layOut('crop-stage', { width: 452, height: 352 });
   await act(async () => {
     tap(326, 176);
     tap(76, 76);
@@ -48,4 +49,23 @@ test('four taps crop a photo, and saving leaves no draft behind', async () => {
   const stored = [...services.files.contents].filter(([path]) => /\.(jpg|photo)/.test(path));
   expect(stored.map(([path]) => path)).not.toContainEqual(expect.stringContaining('drafts/'));
   expect(await sharp(stored[0][1]).metadata()).toMatchObject({ width: 500, height: 200 });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+  await screen.findByText(/next review tomorrow/i, {}, PATIENCE);
+  expect(screen.getByTestId('due-count')).toHaveTextContent('0');
+
+  screen.unmount();
+  services.clock.advanceDays(1);
+  await renderApp(services);
+  expect(await screen.findByTestId('due-count', {}, PATIENCE)).toHaveTextContent('1');
+  await press('Start review');
+  await layOut('desk', { width: 1180, height: 700 });
+  await press('Correct');
+  await screen.findByText('Review complete', {}, PATIENCE);
+
+  screen.unmount();
+  const { notebook } = await createTestApp(services);
+  expect(await notebook.read((db) => db.select().from(questions))).toMatchObject([
+    { title: 'Integral Q3', box: 1, dueAt: '2027-03-14' },
+  ]);
 });
