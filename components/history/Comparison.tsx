@@ -16,6 +16,7 @@ import { useStartReview } from '@/hooks/useStartReview';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import type { CheckRequest } from '@/lib/ai/request';
 import { openingPair } from '@/lib/review/comparison';
+import { isMiss } from '@/lib/review/queue';
 import type { Cause } from '@/lib/schedule/session';
 import type { Question } from '@/services/questions/read-question';
 import type { Session } from '@/services/sessions/results';
@@ -41,6 +42,7 @@ export function Comparison({ question, sessionId }: Props) {
   const [confirmCause] = useAction((id: string, cause: Cause) =>
     noteCause({ sessionId: id, cause }).unwrap(),
   );
+  const missed = query.data?.filter(isMiss).find(({ id }) => id === request?.sessionId);
 
   return (
     <Screen
@@ -51,8 +53,8 @@ export function Comparison({ question, sessionId }: Props) {
           <AiPanel
             question={question}
             request={request}
-            cause={query.data?.find(({ id }) => id === request.sessionId)?.cause}
-            onCause={(cause) => confirmCause(request.sessionId, cause)}
+            cause={missed?.cause}
+            onCause={missed && ((cause) => confirmCause(missed.id, cause))}
             onClose={() => setRequest(undefined)}
           />
         )

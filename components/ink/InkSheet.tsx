@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { Ink } from '@/lib/ink/ink';
-import { createNib } from '@/lib/ink/nib';
+import { nibAt } from '@/lib/ink/nib';
 import type { Page } from '@/lib/ink/sheet';
 import { windowAt } from '@/lib/ink/viewport';
 
@@ -32,7 +32,7 @@ export function InkSheet({ ink, pages, mode, children }: Props) {
     stylusSeen,
     nibAt(point) {
       const window = windowAt(windows, point);
-      return window && mode === 'write' ? createNib(ink, window, tip) : null;
+      return window && mode === 'write' ? nibAt(point, window, ink, tip) : null;
     },
     steer(origin, steer) {
       const window = windowAt(windows, origin);

@@ -22,6 +22,7 @@ export function SettledInk({ ink, window, isMoving, isLive }: Props) {
   useLayoutEffect(() => source.follow(ink, page, PixelRatio.get()), [source, ink, page]);
   useLayoutEffect(() => source.show(window, isMoving), [source, ink, window, isMoving]);
   useEffect(() => source.freeOlderThan(picture), [source, picture]);
+  useEffect(() => () => source.freeAll(), [source]);
 
   if (!picture && !isLive) return null;
   return <SkiaPictureView picture={picture ?? blankPicture()} style={StyleSheet.absoluteFill} />;

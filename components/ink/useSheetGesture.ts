@@ -18,7 +18,9 @@ const gestureFor = (arbiter: TouchArbiter) =>
     .minDistance(0)
     .onBegin(({ stylusData }) => arbiter.reportPressure(stylusData?.pressure))
     .onUpdate(({ stylusData }) => arbiter.reportPressure(stylusData?.pressure))
-    .onTouchesDown(({ changedTouches, pointerType }) => {
+    .onTouchesDown(({ changedTouches, numberOfTouches, pointerType }) => {
+      // A lift that was never reported must not block the sheet for good.
+      if (numberOfTouches === changedTouches.length) arbiter.cancel();
       const isStylus = pointerType === PointerType.STYLUS;
       for (const touch of changedTouches) arbiter.down(touch, isStylus, performance.now());
     })

@@ -77,5 +77,8 @@ function erasingNib(ink: Ink, window: PageWindow, tip: Tip): Nib {
   };
 }
 
-export const createNib = (ink: Ink, window: PageWindow, tip: Tip): Nib =>
-  (tip.erases ? erasingNib : writingNib)(ink, window, tip);
+/** Null beside the page, where a narrow question leaves part of its window empty. */
+export function nibAt(start: Point, window: PageWindow, ink: Ink, tip: Tip): Nib | null {
+  if (onPage(window, start).x !== toSheet(window, start).x) return null;
+  return (tip.erases ? erasingNib : writingNib)(ink, window, tip);
+}

@@ -1,5 +1,5 @@
 import { Ink } from './ink';
-import { createNib } from './nib';
+import { nibAt } from './nib';
 import { TouchArbiter } from './touch-arbiter';
 
 /**
@@ -20,7 +20,7 @@ function glass(platform, fingerWrites) {
   const surface = {
     fingerWrites: () => fingerWrites,
     stylusSeen: jest.fn(),
-    nibAt: () => createNib(ink, window, { erases: false, color: '#141414', width: 4 }),
+    nibAt: (point) => nibAt(point, window, ink, { erases: false, color: '#141414', width: 4 }),
     steer: jest.fn(),
     release: jest.fn(),
   };

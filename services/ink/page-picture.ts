@@ -31,6 +31,7 @@ export class PagePicture {
     return () => {
       stop();
       tiles.release();
+      this.tiles = undefined;
     };
   }
 
@@ -43,6 +44,11 @@ export class PagePicture {
   freeOlderThan(onScreen: SkPicture | null): void {
     const count = onScreen ? Math.max(0, this.made.indexOf(onScreen)) : 0;
     for (const picture of this.made.splice(0, count)) picture.dispose();
+  }
+
+  /** For when the view is gone. It keeps its pictures for as long as it follows some ink. */
+  freeAll(): void {
+    if (!this.tiles) for (const picture of this.made.splice(0)) picture.dispose();
   }
 
   private redraw(): void {

@@ -36,6 +36,7 @@ export class Sitting {
   readonly changed = createSignal();
   state: SittingState;
 
+  private stepsUnderWay = 0;
   private readonly turn = new Mutex();
   private readonly attempts = new Map<string | undefined, Attempt>();
 
@@ -52,24 +53,27 @@ export class Sitting {
     const sitting = new Sitting(app, events, queue);
     await sitting.show(queue);
     await sitting.load(sitting.state.queue.waiting[1]);
-    sitting.update({});
+    sitting.update();
     return sitting;
   }
 
   /** Shows the next question before saving. A failed save brings this one back, ink and all. */
   async mark(result: Result, proposedCause: Cause | null = null): Promise<void> {
     // Waiting its turn would mark a question that the learner has not seen.
-    if (this.turn.isLocked()) return;
+    if (this.state.isBusy) return;
     await this.step(async ({ queue, current }) => {
       if (!current) return;
       const { sessionId, question, startedAt, durationMs, ink } = current;
       const cause = isMiss({ result }) ? proposedCause : null;
       const outcome = { questionId: question.id, result, cause, durationMs };
       const session = { ...outcome, id: sessionId, origin: queue.origin, startedAt };
+      const next = afterMark(queue, { ...outcome, sessionId, title: question.title });
+      // The summary tells of what is stored, so it alone waits for the save.
+      const isLast = next.waiting.length === 0;
 
       try {
         current.isMarked = true;
-        await this.show(afterMark(queue, { ...outcome, sessionId, title: question.title }));
+        if (!isLast) await this.show(next);
         await saveResult(this.app, { ...session, day: today(this.app), strokes: ink.strokes });
       } catch (error) {
         current.isMarked = false;
@@ -78,6 +82,7 @@ export class Sitting {
       }
       this.attempts.delete(question.id);
       this.events.onNotebookChange();
+      if (isLast) await this.show(next);
     });
   }
 
@@ -99,34 +104,34 @@ export class Sitting {
     });
   }
 
-  async noteCause(sessionId: string, cause: Cause | null): Promise<void> {
-    try {
-      await noteCause(this.app, { sessionId, cause });
-      this.update({ queue: withCause(this.state.queue, sessionId, cause) });
-      this.events.onNotebookChange();
-    } catch (error) {
-      this.events.onError(error);
-    }
+  noteCause(sessionId: string, cause: Cause | null): Promise<void> {
+    return this.turn
+      .runExclusive(async () => {
+        await noteCause(this.app, { sessionId, cause });
+        this.update(withCause(this.state.queue, sessionId, cause));
+        this.events.onNotebookChange();
+      })
+      .catch(this.events.onError);
   }
 
-  private step(work: (state: SittingState) => Promise<void>): Promise<void> {
-    return this.turn.runExclusive(async () => {
-      this.update({ isBusy: true });
-      try {
+  private async step(work: (state: SittingState) => Promise<void>): Promise<void> {
+    this.stepsUnderWay++;
+    this.update();
+    await this.turn
+      .runExclusive(async () => {
         await work(this.state);
         await this.load(this.state.queue.waiting[1]);
-      } catch (error) {
-        this.events.onError(error);
-      }
-      this.update({ isBusy: false });
-    });
+      })
+      .catch(this.events.onError);
+    this.stepsUnderWay--;
+    this.update();
   }
 
   /** Passes over questions that have been deleted. */
   private async show(queue: ReviewQueue): Promise<void> {
     const [id] = queue.waiting;
     const canShow = id === undefined || this.attempts.has(id) || (await this.load(id));
-    if (canShow) this.update({ queue });
+    if (canShow) this.update(queue);
     else await this.show(withoutFirst(queue));
   }
 
@@ -138,12 +143,11 @@ export class Sitting {
     return this.attempts.has(id);
   }
 
-  private update(changes: Partial<Pick<SittingState, 'queue' | 'isBusy'>>): void {
-    const { queue, isBusy } = { ...this.state, ...changes };
+  private update(queue = this.state.queue): void {
     const [first, second] = queue.waiting;
     this.state = {
       queue,
-      isBusy,
+      isBusy: this.stepsUnderWay > 0,
       current: this.attempts.get(first),
       upNext: this.attempts.get(second),
     };
