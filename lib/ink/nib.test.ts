@@ -16,14 +16,21 @@ function drag(ink, tip, points) {
 test('a stroke cannot begin beside its page, or run off it', () => {
   const ink = new Ink();
   expect(nibAt({ x: 100, y: 10 }, window, ink, pen)).toBeNull();
-  drag(ink, pen, [{ x: 500, y: 10 }, { x: 1400, y: -50 }]).lift();
+  drag(ink, pen, [
+    { x: 500, y: 10 },
+    { x: 1400, y: -50 },
+  ]).lift();
   expect(ink.latest.points.at(-1)).toEqual([-100, 0, 0.5]);
   expect(pageOf(ink.latest)).toBe('question');
 });
 
 test('a very long scribble goes on as a new stroke, without a gap', () => {
   const ink = new Ink();
-  drag(ink, pen, Array.from({ length: 700 }, (_, y) => ({ x: 500, y }))).lift();
+  drag(
+    ink,
+    pen,
+    Array.from({ length: 700 }, (_, y) => ({ x: 500, y })),
+  ).lift();
   const [first, second] = ink.strokes.map(({ points }) => points);
   expect([first.length, second.length, second[0]]).toEqual([600, 101, first.at(-1)]);
 });
