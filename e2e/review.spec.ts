@@ -121,9 +121,18 @@ test('the answer, the note and AI help wait until they are asked for', async ({ 
   await inkOnPaper(page).toBeGreaterThan(100);
   await expectAccessible(page);
 
-  await button(page, 'Check my working').click();
-  await shown(page, 'ai-answer').getByRole('button').click();
-  await answerDialog(page, 'Close');
+  async function confirmProposedCause() {
+    await button(page, 'Check my working').click();
+    await answerDialog(page, 'Note this cause');
+    await answerDialog(page, 'Close');
+  }
+  await confirmProposedCause();
   await button(page, 'Wrong').click();
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { name: 'Calculation' })).toBeChecked();
+
+  await page.getByRole('checkbox', { name: 'Guessed' }).click();
+  await shown(page, 'question-row').click();
+  await button(page, /Guessed, Working/).click();
+  await confirmProposedCause();
+  await expect(shown(page, 'session-row')).toContainText('Calculation');
 });

@@ -6,12 +6,16 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Loaded } from '@/components/ui/Loaded';
 import { space } from '@/constants/theme';
 import type { CheckRequest } from '@/lib/ai/request';
+import type { Stroke } from '@/lib/ink/stroke';
 import type { Question } from '@/services/questions/read-question';
 import type { Session } from '@/services/sessions/results';
 import { useSessionInkQuery } from '@/store/review-api';
 
 import { PastSheet } from './PastSheet';
 import { SessionRow } from './SessionRow';
+
+/** The sheet is laid out while its ink loads. */
+const NOT_YET_LOADED: Stroke[] = [];
 
 interface Props {
   question: Question;
@@ -57,7 +61,7 @@ export function SessionPane({ question, inked, opensOn, onCheck }: Props) {
             : undefined
         }
       />
-      <Loaded query={query}>
+      <Loaded query={{ ...query, data: query.data ?? NOT_YET_LOADED }}>
         {(strokes) => (
           <PastSheet
             question={question}

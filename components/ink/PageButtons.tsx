@@ -35,13 +35,12 @@ export function PageButtons({ ink, control }: { ink: Ink; control: PageControl }
             onPress={() => control.scrollBy(0, -step)}
           />
         )}
-        {hasMoreBelow && (
-          <ToolButton
-            icon="chevronDown"
-            label={t(`ink.${page}.down`)}
-            onPress={() => control.scrollBy(0, step)}
-          />
-        )}
+        <ToolButton
+          disabled={!hasMoreBelow}
+          icon="chevronDown"
+          label={t(`ink.${page}.down`)}
+          onPress={() => control.scrollBy(0, step)}
+        />
       </ToolGroup>
     </View>
   );

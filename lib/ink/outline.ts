@@ -3,8 +3,10 @@ import { getStroke } from 'perfect-freehand';
 import { isHighlight, type Stroke } from './stroke';
 
 /** The polygon around a stroke. A live stroke gets the same one, so nothing shifts on lifting. */
-export const outlineOf = (stroke: Stroke): [number, number][] =>
-  getStroke(stroke.points, {
+export function outlineOf(stroke: Stroke): [number, number][] {
+  const { points } = stroke;
+  // perfect-freehand stretches a lone point into a dash, and keeps a doubled one round.
+  return getStroke(points.length === 1 ? [...points, ...points] : points, {
     size: stroke.width,
     thinning: isHighlight(stroke) ? 0 : 0.55,
     smoothing: 0.4,
@@ -13,3 +15,4 @@ export const outlineOf = (stroke: Stroke): [number, number][] =>
     simulatePressure: false,
     last: true,
   });
+}

@@ -62,7 +62,7 @@ test('a result followed by its undo changes nothing', async () => {
       });
       const { current } = sitting.state;
       for (let y = 0; y < strokes; y++) current.ink.add(line(y));
-      await current.saveDraft();
+      await Promise.all([current.saveDraft(), settled(app)]);
       const before = everyRow(app);
 
       await sitting.mark(misTap);
