@@ -36,8 +36,10 @@ test('acceptance 5: the first and latest handwriting stand side by side, dated',
   await solve(page, 'Black', 0.2);
   await finishWith(page, 'Unsure');
   await moveDays(page, 1);
+  await button(page, 'Back').click();
   await solve(page, 'Blue', 0.3);
   await finishWith(page, 'Correct');
+  await button(page, 'Compare').click();
 
   const [left, right] = [shown(page, 'session-pane').first(), shown(page, 'session-pane').nth(1)];
   await expect(left).toContainText(/Mar 10.* · Wrong/);

@@ -61,7 +61,7 @@ export function Comparison({ question, sessionId }: Props) {
       }
     >
       {isFocused && (
-        <Loaded query={query}>
+        <Loaded query={{ ...query, data: query.currentData }}>
           {(sessions) => (
             <Panes
               question={question}
