@@ -59,7 +59,7 @@ test('without a key, a tap on Check my working brings up the hint', async ({ pag
   await openSample(page, 10);
   await button(page, 'Start review').click();
   await expect(button(page, 'Check my working')).toBeDisabled();
-  await button(page, 'Check my working').click({ force: true });
+  await shown(page, 'check-needs-key').click();
   await expect(text(page, HINT)).toBeVisible();
 });
 

@@ -33,6 +33,7 @@ export function CheckWorkingButton({ onPress, disabled, compact }: Props) {
       {/* A bar has no room for the hint, so a tap on the disabled button brings it up. */}
       {hasKey === false && (
         <Pressable
+          testID="check-needs-key"
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
