@@ -3,8 +3,7 @@ import type { Rect, Size } from '@/lib/geometry/shapes';
 import { inkSpan } from './bounds';
 import type { Stroke } from './stroke';
 
-export const PAGES = ['question', 'paper'] as const;
-export type Page = (typeof PAGES)[number];
+export type Page = 'question' | 'paper';
 
 export const PAGE_WIDTH = 1000;
 export const PAGE_MARGIN = 20;

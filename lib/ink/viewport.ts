@@ -25,6 +25,7 @@ export interface Steer {
 export const MAX_ZOOM = 5;
 /** In screen points. A page of print that is narrower than this is hard to read. */
 const READABLE_WIDTH = 440;
+const COMFORTABLE_WIDTH = 600;
 
 /** Screen points to a sheet unit. */
 export const scaleOf = (frame: Size, zoom = 1): number => (zoom * frame.width) / PAGE_WIDTH;
@@ -51,7 +52,7 @@ export const windowAt = (windows: readonly PageWindow[], { x, y }: Point) =>
   );
 
 /** Keeps the window on a page of this height, and centres a page that is narrower than it. */
-export function keepOnPage({ x, y, zoom }: Viewport, frame: Size, pageHeight: number): Viewport {
+function keepOnPage({ x, y, zoom }: Viewport, frame: Size, pageHeight: number): Viewport {
   const spareX = PAGE_WIDTH - PAGE_WIDTH / zoom;
   const spareY = pageHeight - frame.height / scaleOf(frame, zoom);
   return {
@@ -68,7 +69,7 @@ const zoomToSeeAll = (frame: Size, pageHeight: number) =>
 export function openingViewport(frame: Size, pageHeight: number): Viewport {
   const readable = Math.min(1, READABLE_WIDTH / frame.width);
   const whole = zoomToSeeAll(frame, pageHeight);
-  const zoom = whole >= readable ? whole : Math.min(1, readable * 1.35);
+  const zoom = whole >= readable ? whole : Math.min(1, COMFORTABLE_WIDTH / frame.width);
   return keepOnPage({ x: 0, y: 0, zoom }, frame, pageHeight);
 }
 

@@ -38,7 +38,9 @@ test('every part is in view and none covers another, at any size', () => {
         expect(frame.x + frame.width).toBeLessThanOrEqual(given.area.width);
         expect(frame.y + frame.height).toBeLessThanOrEqual(given.area.height);
         const others = Object.values(frames).filter((other) => other !== frame);
-        expect(others.every((other) => isBefore(frame, other) || isBefore(other, frame))).toBe(true);
+        expect(others.every((other) => isBefore(frame, other) || isBefore(other, frame))).toBe(
+          true,
+        );
       }
     }),
   );
