@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
@@ -42,22 +43,24 @@ export const ForestView = memo(function ForestView({ forest }: { forest: ForestM
         </AppText>
       </ForestPicture>
       <ThisMonth tree={treeOf(forest, month)} />
-      {years.map((year) => (
-        <YearOfTrees
-          key={year}
-          year={year}
-          trees={forest.filter((tree) => yearOf(tree) === year)}
+      <BelowFold>
+        {years.map((year) => (
+          <YearOfTrees
+            key={year}
+            year={year}
+            trees={forest.filter((tree) => yearOf(tree) === year)}
+          />
+        ))}
+        <AppText variant="caption" color="textMuted" centered>
+          {t('forest.howItGrows')}
+        </AppText>
+        <Button
+          pill
+          label={t('forest.keepGrowing')}
+          onPress={() => router.navigate('/')}
+          style={styles.onward}
         />
-      ))}
-      <AppText variant="caption" color="textMuted" centered>
-        {t('forest.howItGrows')}
-      </AppText>
-      <Button
-        pill
-        label={t('forest.keepGrowing')}
-        onPress={() => router.navigate('/')}
-        style={styles.onward}
-      />
+      </BelowFold>
     </>
   );
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -55,6 +56,12 @@ export function ChronicScreen() {
       <AppText variant="small" color="textSecondary" style={styles.rule}>
         {t('report.chronic.rule')}
       </AppText>
+      <Button
+        pill
+        icon="paper"
+        label={t('paper.list.new')}
+        onPress={() => router.navigate('/papers/new?from=chronic')}
+      />
       <LastLookButton pill />
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Readiness } from '@/components/exam/Readiness';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { space } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
@@ -29,7 +30,11 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
   }
 
   const weaknesses = <Weaknesses tags={report.weaknesses} />;
-  const otherTags = <OtherTags ranked={report.others} unranked={report.unranked} />;
+  const otherTags = (
+    <BelowFold>
+      <OtherTags ranked={report.others} unranked={report.unranked} />
+    </BelowFold>
+  );
   const patterns = (
     <>
       <ChronicLink count={report.chronicCount} />
@@ -37,7 +42,11 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
       <Causes causes={report.causes} />
     </>
   );
-  const readiness = <Readiness scopes={report.readiness} />;
+  const readiness = (
+    <BelowFold>
+      <Readiness scopes={report.readiness} />
+    </BelowFold>
+  );
 
   if (width < TWO_COLUMNS_FROM * fontScale) {
     return (

@@ -55,12 +55,11 @@ function fit(count: number, width: number, height: number) {
 
 /**
  * Takes the months oldest first, and returns the hills farthest first. While one hill holds them
- * all, they stand in order. After that the latest is in the middle at the front, and small trees
- * stand before tall ones, so that none is hidden.
+ * all, they stand in order. After that the small ones stand in front, where they can be seen.
  */
 export function plantHills(forest: readonly ForestMonth[], width: number, height: number): Hill[] {
   const shown = forest.slice(-MOST_TREES);
-  const waiting = [...shown.slice(-1), ...shown.slice(0, -1).reverse().sort(smallestFirst)];
+  const waiting = [...shown].reverse().sort(smallestFirst);
   const { scale, hills, capacity } = fit(shown.length, width, height);
   const inFront = waiting.length / capacity;
 
