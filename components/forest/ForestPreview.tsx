@@ -42,7 +42,7 @@ export function ForestPreview({ studied, month }: { studied: StudyDay[]; month: 
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, minHeight: 112 },
+  link: { flexGrow: 1.5, minHeight: 112 },
   picture: { flexGrow: 1, alignItems: 'flex-start', padding: space.md },
   caption: {
     paddingHorizontal: space.md,
