@@ -5,16 +5,31 @@ import { PRINT_QUALITY, type Printer, type PrintJob } from '@/services/printing/
 
 const FRAME_ID = 'print-frame';
 
-async function shrink(picture: Blob, { width, height }: Size): Promise<Blob> {
-  const bitmap = await createImageBitmap(picture);
-  const canvas = new OffscreenCanvas(width, height);
-  // A canvas that is only ever read back gains nothing from the GPU.
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!context) throw new Error('This browser has no 2D canvas.');
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: PRINT_QUALITY });
+/** A worker's source. As on a device, pictures shrink away from the thread that draws the screen. */
+const SHRINKER = `onmessage = ({ data: { picture, width, height } }) =>
+  createImageBitmap(picture)
+    .then((bitmap) => {
+      const canvas = new OffscreenCanvas(width, height);
+      const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+      context.imageSmoothingQuality = 'medium';
+      context.drawImage(bitmap, 0, 0, width, height);
+      return canvas.convertToBlob({ type: 'image/jpeg', quality: ${PRINT_QUALITY} });
+    })
+    .then((shrunk) => postMessage(shrunk), reportError);`;
+
+let shrinkerUrl: string | undefined;
+
+function shrink(picture: Blob, size: Size): Promise<Blob> {
+  shrinkerUrl ??= URL.createObjectURL(new Blob([SHRINKER], { type: 'text/javascript' }));
+  const worker = new Worker(shrinkerUrl);
+  worker.postMessage({ picture, ...size });
+  return new Promise<Blob>((resolve, reject) => {
+    worker.onmessage = ({ data }) => resolve(data);
+    worker.onerror = (event) => {
+      event.preventDefault();
+      reject(new Error(event.message));
+    };
+  }).finally(() => worker.terminate());
 }
 
 /** The frame stays until the next job, since some browsers return from `print` at once. */

@@ -1,3 +1,5 @@
+import { sum } from '@/lib/layout/statistics';
+
 import type { Block, Cell, Line, ListItem, Span } from './blocks';
 import { typeset } from './typeset';
 import { wordsOf } from './words';
@@ -16,7 +18,6 @@ export const METRICS = {
 
 const WIDEST_CELL = 14;
 
-export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 const largest = (values: readonly number[]) => values.reduce((a, b) => Math.max(a, b), 0);
 const stacked = (heights: number[], gap: number) =>
   sum(heights) + gap * Math.max(0, heights.length - 1);
