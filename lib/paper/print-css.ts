@@ -54,6 +54,6 @@ header + .entry { padding-top: 0; break-inside: auto; }
 .halves > .column:first-child { border-right-style: dashed; }
 .part + .part { margin-top: 5pt; }
 .part.answer { display: flex; align-items: baseline; gap: 8pt; font-weight: bold; }
-.answer .text { min-width: 0; }
+.answer > div { min-width: 0; }
 small { display: block; flex: none; color: ${colors.onPaperMuted}; font: bold 8pt/${METRICS.line} sans-serif; }
 ${TEXT_CSS}`;

@@ -46,9 +46,10 @@ export async function drawContents(
     onProgress(drawn.set(content, html).size / contents.length);
 
   const texts = contents.filter((content) => content.kind === 'text');
-  await mapInSlices(texts, (content) =>
-    finish(content, blocksToHtml(parseText(content.text), content.width / content.fontSize)),
-  );
+  await mapInSlices(texts, (content) => {
+    const html = blocksToHtml(parseText(content.text), content.width / content.fontSize);
+    finish(content, `<div style="font-size:${content.fontSize}pt">${html}</div>`);
+  });
 
   const pictures = contents.filter((content) => content.kind === 'picture');
   const turns = new Semaphore(PICTURES_AT_ONCE);

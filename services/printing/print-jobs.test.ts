@@ -41,6 +41,11 @@ it('gives nothing away unless the answers are asked for', async () => {
   ]);
 });
 
+it('prints a question that is just over a page in smaller type', async () => {
+  const id = await addQuestion(app, { text: 'A line\n'.repeat(45) });
+  expect(await print([id])).toContain('font-size:8.5pt');
+});
+
 it('puts notes and explanations on the last-look sheet', async () => {
   const job = () => lastLookJob(app, { pageSize: 'letter', asPhotos: true }, options);
   await expect(job()).rejects.toThrow('nothing');
