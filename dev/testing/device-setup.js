@@ -16,6 +16,12 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Jest has no app manifest to take the scheme from.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `regrove://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
 
 // The first render of a screen also compiles it.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
