@@ -1,4 +1,4 @@
-import { button, moveDays, shown, text } from './support/app';
+import { button, field, moveDays, shown, text } from './support/app';
 import { boxOf, inkOn, lineOn, pickUpPen, writeOnPaper } from './support/pen';
 import { addDueQuestions, finishWith, openFirstQuestion } from './support/review';
 import { expect, expectAccessible, test } from './support/test';
@@ -70,4 +70,21 @@ test('acceptance 5: the first and latest handwriting stand side by side, dated',
     await button(left, 'Zoom in').click();
     await expectInk(left, 'red').toMatchObject({ right: expect.closeTo(0.75) });
   });
+});
+
+test('marks on a typed question stay on their words after it is edited', async ({ page }) => {
+  await addDueQuestions(page, { title: 'Limit', text: 'Find the limit.' });
+  await openFirstQuestion(page);
+  await button(page, 'Review now').click();
+  const pen = await pickUpPen(page);
+  await pen.stroke(await lineOn(shown(page, 'ink-question'), [0.05, 0.1], [0.25, 0.1], 2));
+  await finishWith(page, 'Wrong');
+
+  await button(page, 'Edit').first().click();
+  await field(page, 'Question text').fill('As x grows, what is the limit?');
+  await button(page, 'Save').click();
+  await button(page, 'Compare').click();
+  await expect(shown(page, 'session-pane')).toContainText('Find the limit.');
+  await button(page, 'Review now').click();
+  await expect(shown(page, 'ink-question')).toHaveText('As x grows, what is the limit?');
 });

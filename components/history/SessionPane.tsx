@@ -6,16 +6,13 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Loaded } from '@/components/ui/Loaded';
 import { space } from '@/constants/theme';
 import type { CheckRequest } from '@/lib/ai/request';
-import type { Stroke } from '@/lib/ink/stroke';
+import { NO_WORKING } from '@/lib/ink/sheet';
 import type { Question } from '@/services/questions/read-question';
 import type { Session } from '@/services/sessions/results';
 import { useSessionInkQuery } from '@/store/review-api';
 
 import { PastSheet } from './PastSheet';
 import { SessionRow } from './SessionRow';
-
-/** The sheet is laid out while its ink loads. */
-const NOT_YET_LOADED: Stroke[] = [];
 
 interface Props {
   question: Question;
@@ -61,10 +58,11 @@ export function SessionPane({ question, inked, opensOn, onCheck }: Props) {
             : undefined
         }
       />
-      <Loaded query={{ ...query, data: query.data ?? NOT_YET_LOADED }}>
-        {(strokes) => (
+      {/* The sheet is laid out while its ink loads. */}
+      <Loaded query={{ ...query, data: query.data ?? NO_WORKING }}>
+        {({ strokes, questionText: text }) => (
           <PastSheet
-            question={question}
+            question={text === null ? question : { ...question, photo: null, text }}
             strokes={strokes}
             onCheck={() => onCheck({ kind: 'check', strokes, sessionId: session.id })}
           />

@@ -32,7 +32,7 @@ async function relaunch(strokes) {
   async function savedSession() {
     await screen.findByText('Review complete');
     const [session] = await listSessions(app, id);
-    return { ...session, strokes: await getSessionInk(app, session.id) };
+    return { ...session, ...(await getSessionInk(app, session.id)) };
   }
   return { app, savedSession };
 }

@@ -5,6 +5,15 @@ import type { Stroke } from './stroke';
 
 export type Page = 'question' | 'paper';
 
+/** A session's ink. */
+export interface Working {
+  strokes: Stroke[];
+  /** The typed question as it read under these strokes. Null if none lies on typed words. */
+  questionText: string | null;
+}
+
+export const NO_WORKING: Working = { strokes: [], questionText: null };
+
 export const PAGE_WIDTH = 1000;
 export const PAGE_MARGIN = 20;
 export const RULE_SPACING = 60;

@@ -1,4 +1,5 @@
 import { Ink, type InkEdit } from '@/lib/ink/ink';
+import { strokesOn, type Working } from '@/lib/ink/sheet';
 import type { Stroke } from '@/lib/ink/stroke';
 import { elapsedOn, paused, running, type Stopwatch } from '@/lib/review/stopwatch';
 import type { AppContext } from '@/services/context';
@@ -38,6 +39,14 @@ export class Attempt {
 
   get durationMs(): number {
     return Math.round(elapsedOn(this.watch, this.app.clock.now()));
+  }
+
+  /** The ink for its session, with the typed words that it lies on, which may be edited later. */
+  get working(): Working {
+    const { photo, text } = this.question;
+    const { strokes } = this.ink;
+    const liesOnText = !photo && strokesOn('question', strokes).length > 0;
+    return { strokes, questionText: liesOnText ? text : null };
   }
 
   /** Starts the clock. */

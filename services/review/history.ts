@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Stroke } from '@/lib/ink/stroke';
+import { NO_WORKING, type Working } from '@/lib/ink/sheet';
 import type { AppContext } from '@/services/context';
 import { sessionInk, sessions } from '@/services/database/schema/sessions';
 import type { Session } from '@/services/sessions/results';
@@ -11,9 +11,14 @@ export const listSessions = (app: AppContext, questionId: string): Promise<Sessi
     db.select().from(sessions).where(eq(sessions.questionId, questionId)).orderBy(sessions.number),
   );
 
-export async function getSessionInk(app: AppContext, sessionId: string): Promise<Stroke[]> {
+export async function getSessionInk(app: AppContext, sessionId: string): Promise<Working> {
+  const { strokes, questionText } = sessionInk;
   const row = await app.notebook.read((db) =>
-    db.select().from(sessionInk).where(eq(sessionInk.sessionId, sessionId)).get(),
+    db
+      .select({ strokes, questionText })
+      .from(sessionInk)
+      .where(eq(sessionInk.sessionId, sessionId))
+      .get(),
   );
-  return row?.strokes ?? [];
+  return row ?? NO_WORKING;
 }

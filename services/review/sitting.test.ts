@@ -4,6 +4,7 @@ import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
 import { inkPoint } from '@/lib/ink/stroke';
 import { RESULTS } from '@/lib/schedule/session';
 import { deleteQuestions } from '@/services/questions/delete-questions';
+import { updateQuestion } from '@/services/questions/update-question';
 
 import { getSessionInk, listSessions } from './history';
 import { Sitting } from './sitting';
@@ -43,8 +44,20 @@ test('three taps make one record, and leave the next question unmarked', async (
 
   const [session, ...more] = await listSessions(app, ids[0]);
   expect([session, more]).toMatchObject([{ result: 'correct', origin: 'review' }, []]);
-  expect(await getSessionInk(app, session.id)).toEqual([line(1)]);
+  expect(await getSessionInk(app, session.id)).toEqual({ strokes: [line(1)], questionText: null });
   expect(await listSessions(app, ids[1])).toEqual([]);
+});
+
+test('marks on a typed question keep the words that they were made on', async () => {
+  const retype = (app, [id], text) => updateQuestion(app, { id, changes: { text } });
+  const { app, ids, sitting } = await reviewing(['A'], (app, ids) => retype(app, ids, 'Find x.'));
+  const underline = { ...line(80), points: [inkPoint(-1000, 80, 0.5)] };
+  sitting.state.current.ink.add(underline);
+  await sitting.mark('correct');
+  await retype(app, ids, 'Given that x > 0, find x.');
+
+  const [{ id }] = await listSessions(app, ids[0]);
+  expect(await getSessionInk(app, id)).toEqual({ strokes: [underline], questionText: 'Find x.' });
 });
 
 test('a result followed by its undo changes nothing', async () => {
@@ -143,7 +156,9 @@ test('a full sheet is saved with all that it took', async () => {
   const { ink, sessionId } = sitting.state.current;
   while (!ink.isFull) ink.add(line(1, 5000));
   await sitting.mark('unsure');
-  expect(JSON.stringify(await getSessionInk(app, sessionId))).toBe(JSON.stringify(ink.strokes));
+  expect(JSON.stringify((await getSessionInk(app, sessionId)).strokes)).toBe(
+    JSON.stringify(ink.strokes),
+  );
 });
 
 test('solving time leaves out the background and carries over a relaunch', async () => {

@@ -63,7 +63,7 @@ export class Sitting {
     if (this.state.isBusy) return;
     await this.step(async ({ queue, current }) => {
       if (!current) return;
-      const { sessionId, question, startedAt, durationMs, ink } = current;
+      const { sessionId, question, startedAt, durationMs, working } = current;
       const cause = isMiss({ result }) ? proposedCause : null;
       const outcome = { questionId: question.id, result, cause, durationMs };
       const session = { ...outcome, id: sessionId, origin: queue.origin, startedAt };
@@ -74,7 +74,7 @@ export class Sitting {
       try {
         current.isMarked = true;
         if (!isLast) await this.show(next);
-        await saveResult(this.app, { ...session, day: today(this.app), strokes: ink.strokes });
+        await saveResult(this.app, { ...session, ...working, day: today(this.app) });
       } catch (error) {
         current.isMarked = false;
         await this.show(queue);

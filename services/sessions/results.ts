@@ -13,6 +13,7 @@ export type Session = typeof sessions.$inferSelect;
 
 export interface NewSession extends Omit<typeof sessions.$inferInsert, 'number' | 'hasInk'> {
   strokes?: Stroke[];
+  questionText?: string | null;
 }
 
 async function countReview(db: Db, { day, origin }: { day: Day; origin: Origin }, step: 1 | -1) {
@@ -33,7 +34,7 @@ async function countReview(db: Db, { day, origin }: { day: Day; origin: Origin }
  * Stores a session and moves the schedule, the day's cap and the forest, inside the caller's
  * transaction. A session id counts once, however often it arrives.
  */
-export async function recordResult(db: Db, { strokes = [], ...session }: NewSession) {
+export async function recordResult(db: Db, { strokes = [], questionText, ...session }: NewSession) {
   const isQuestion = eq(questions.id, session.questionId);
   const before = await db.select().from(questions).where(isQuestion).get();
   if (!before) throw new AppError('common.errors.questionGone');
@@ -47,7 +48,7 @@ export async function recordResult(db: Db, { strokes = [], ...session }: NewSess
     .returning({ id: sessions.id });
   if (added.length === 0) return;
 
-  if (hasInk) await db.insert(sessionInk).values({ sessionId: session.id, strokes });
+  if (hasInk) await db.insert(sessionInk).values({ sessionId: session.id, strokes, questionText });
   await db.update(questions).set(progress).where(isQuestion);
   await countReview(db, session, 1);
 }

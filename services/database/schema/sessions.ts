@@ -34,6 +34,8 @@ export const sessionInk = sqliteTable('session_ink', {
     .primaryKey()
     .references(() => sessions.id, { onDelete: 'cascade' }),
   strokes: text({ mode: 'json' }).$type<Stroke[]>().notNull(),
+  /** The typed question that strokes were written on, so that they stay on its words. */
+  questionText: text(),
 });
 
 /**
