@@ -144,6 +144,7 @@ CREATE TABLE `report_counts` (
 CREATE TABLE `session_ink` (
 	`session_id` text PRIMARY KEY NOT NULL,
 	`strokes` text NOT NULL,
+	`question_text` text,
 	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
