@@ -4,7 +4,7 @@ import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
 import { inkPoint } from '@/lib/ink/stroke';
 import { RESULTS } from '@/lib/schedule/session';
 import { deleteQuestions } from '@/services/questions/delete-questions';
-import { updateQuestion } from '@/services/questions/update-question';
+import { setQuestionPhoto, updateQuestion } from '@/services/questions/update-question';
 
 import { getSessionInk, listSessions } from './history';
 import { Sitting } from './sitting';
@@ -49,12 +49,15 @@ test('three taps make one record, and leave the next question unmarked', async (
 });
 
 test('marks on a typed question keep the words that they were made on', async () => {
-  const retype = (app, [id], text) => updateQuestion(app, { id, changes: { text } });
-  const { app, ids, sitting } = await reviewing(['A'], (app, ids) => retype(app, ids, 'Find x.'));
+  const retype = (app, id, text) => updateQuestion(app, { id, changes: { text } });
+  const { app, ids, sitting } = await reviewing(['A'], async (app, [id]) => {
+    await retype(app, id, 'Find x.');
+    await setQuestionPhoto(app, { id, role: 'question', photo: null });
+  });
   const underline = { ...line(80), points: [inkPoint(-1000, 80, 0.5)] };
   sitting.state.current.ink.add(underline);
   await sitting.mark('correct');
-  await retype(app, ids, 'Given that x > 0, find x.');
+  await retype(app, ids[0], 'Given that x > 0, find x.');
 
   const [{ id }] = await listSessions(app, ids[0]);
   expect(await getSessionInk(app, id)).toEqual({ strokes: [underline], questionText: 'Find x.' });
