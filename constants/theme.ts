@@ -6,6 +6,7 @@ export const colors = {
   card: '#262626',
   raised: '#2E2E2E',
   border: '#3D3A36',
+  toast: '#3A3A3A',
   /** Behind the camera and the full-screen editors. */
   editor: '#000000',
   scrim: 'rgba(0, 0, 0, 0.62)',

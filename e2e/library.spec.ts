@@ -1,5 +1,6 @@
 import { addQuestion } from './support/add-question';
 import { answerDialog, button, field, openSample, openTab, shown, text } from './support/app';
+import { PORTRAIT_TABLET } from './support/browser';
 import { expect, expectAccessible, test } from './support/test';
 
 const cards = (page) => shown(page, 'question-card');
@@ -137,4 +138,25 @@ test('the scroll position survives opening a question', async ({ page }) => {
   await expect(cards(page).last()).toBeInViewport();
   expect(await grid.evaluate((list) => list.scrollTop)).toBe(offset);
   expect(await cards(page).count()).toBeLessThan(80);
+});
+
+test('a rotation keeps the cards in view, and a save shows the new one', async ({ page }) => {
+  await openSample(page, 300);
+  await openTab(page, 'Library');
+  const newest = await cards(page).first().getAttribute('aria-label');
+  const grid = shown(page, 'question-grid');
+  await grid.evaluate((list) => (list.scrollTop = list.scrollHeight * 0.8));
+  const topCard = await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid="question-card"]')]
+      .find((card) => card.getBoundingClientRect().top > 200)
+      ?.getAttribute('aria-label'),
+  );
+
+  await page.setViewportSize(PORTRAIT_TABLET);
+  await expect(grid).toHaveCSS('width', '756px');
+  await expect(button(page, await topCard.jsonValue())).toBeInViewport();
+
+  await addQuestion(page, { title: 'Fresh', text: 'Solve it.' });
+  await expect(button(page, 'Fresh')).toBeInViewport();
+  await expect(button(page, newest)).toBeInViewport();
 });

@@ -49,6 +49,8 @@ test('a full Today fits a landscape tablet, and leads to papers', async ({ page 
 
   await button(page, 'Previous month').click();
   await expect(text(page, 'February 2027')).toBeVisible();
+  await button(page, 'This month').click();
+  await expect(text(page, 'March 2027')).toBeVisible();
   await page.getByRole('link', { name: 'Test papers' }).click();
   await expect(page).toHaveURL(/\/papers$/);
 });

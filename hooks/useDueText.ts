@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Day } from '@/lib/calendar/day';
@@ -8,6 +10,10 @@ import { useDates } from './useDates';
 export function useDueText() {
   const { t } = useTranslation();
   const { relative } = useDates();
-  return ({ archived, dueAt }: { archived: boolean; dueAt: Day }): string =>
-    archived ? t('common.archived') : t('question.due', { when: relative(dueAt) });
+  return useMemo(() => {
+    // A grid's many cards share a few days.
+    const dueOn = weakMapMemoize((day: Day) => t('question.due', { when: relative(day) }));
+    return ({ archived, dueAt }: { archived: boolean; dueAt: Day }): string =>
+      archived ? t('common.archived') : dueOn(dueAt);
+  }, [relative, t]);
 }

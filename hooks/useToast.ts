@@ -8,6 +8,8 @@ export interface ToastAction {
 export interface Toaster {
   show(message: string, action?: ToastAction): void;
   showError(error: unknown): void;
+  /** Leaves this much of the screen's bottom clear, until the returned function is called. */
+  keepAbove(height: number): () => void;
 }
 
 export const [ToastContext, useToast] = requiredContext<Toaster>('Toast');

@@ -18,6 +18,8 @@ export function useWindowSize() {
     height,
     fontScale,
     isPhone: kind === 'phone',
+    /** A phone held upright, or a slim split view. */
+    isNarrow: sizeClass(width) === 'phone',
     isLandscape: width > height,
     /** The margin at the sides of a screen. */
     gutter: GUTTERS[kind],

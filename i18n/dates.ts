@@ -1,3 +1,5 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
 const STYLES = {
   /** Mar 10, 2027 */
   date: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -21,9 +23,10 @@ export type DateStyle = keyof typeof STYLES;
 const formatters: Record<string, Intl.DateTimeFormat> = {};
 
 export function formatDate(instant: Date | number, style: DateStyle, language: string): string {
-  const formatter = (formatters[`${language} ${style}`] ??= new Intl.DateTimeFormat(
-    language,
-    STYLES[style],
-  ));
-  return formatter.format(instant);
+  // A formatter keeps the zone that it was made in, so it is given the local time as if it were UTC.
+  const formatter = (formatters[`${language} ${style}`] ??= new Intl.DateTimeFormat(language, {
+    ...STYLES[style],
+    timeZone: 'UTC',
+  }));
+  return formatter.format(subMinutes(instant, new Date(instant).getTimezoneOffset()));
 }

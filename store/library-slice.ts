@@ -1,17 +1,17 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-import type { QuestionQuery } from '@/services/questions/find-questions';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { questionsApi } from './questions-api';
 import { rootReducer } from './store';
 
-const WHOLE_LIBRARY: QuestionQuery = { filter: {}, sort: 'newest' };
-
-export const librarySlice = createSlice({
+const librarySlice = createSlice({
   name: 'library',
-  initialState: WHOLE_LIBRARY,
-  reducers: { queryChanged: (_, action: PayloadAction<QuestionQuery>) => action.payload },
-  // Saving leads to Library, where an old search must not hide the new question.
+  initialState: { saved: 0 },
+  reducers: {},
   extraReducers: (builder) =>
-    builder.addMatcher(questionsApi.endpoints.createQuestion.matchFulfilled, () => WHOLE_LIBRARY),
+    builder.addMatcher(questionsApi.endpoints.createQuestion.matchFulfilled, (state) => {
+      state.saved += 1;
+    }),
 }).injectInto(rootReducer);
+
+/** How many questions the learner has saved since launch. */
+export const selectSavedCount = (state: object): number => librarySlice.selectSlice(state).saved;

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableRow } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
-import { useAddButtonFloats } from '@/hooks/useBottomClearance';
 import { useWindowSize } from '@/hooks/useWindowSize';
 
 import { AddButton } from './AddButton';
@@ -15,8 +14,7 @@ const TABS = ['index', 'library', 'report', 'forest', 'settings'] as const;
 
 export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const { isPhone, gutter } = useWindowSize();
-  const isNarrow = useAddButtonFloats();
+  const { isPhone, isNarrow, gutter } = useWindowSize();
   const current = state.routes[state.index]?.name;
   const margin = isPhone ? space.md : 20;
 

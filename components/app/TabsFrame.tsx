@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/theme';
-import { HideAddButtonContext, useAddButtonFloats } from '@/hooks/useBottomClearance';
+import { HideAddButtonContext } from '@/hooks/useBottomClearance';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 import { AddButton } from './AddButton';
 import { TabPill } from './TabPill';
@@ -13,14 +14,14 @@ const TAB_OPTIONS = { headerShown: false, tabBarPosition: 'top' } as const;
 
 export function TabsFrame() {
   const { bottom, right } = useSafeAreaInsets();
-  const floats = useAddButtonFloats();
+  const { isNarrow } = useWindowSize();
   const [isHidden, setIsHidden] = useState(false);
   return (
     <View style={styles.frame}>
       <HideAddButtonContext value={setIsHidden}>
         <Tabs screenOptions={TAB_OPTIONS} tabBar={(props) => <TabPill {...props} />} />
       </HideAddButtonContext>
-      {floats && !isHidden && (
+      {isNarrow && !isHidden && (
         <AddButton style={{ right: right + space.lg, bottom: bottom + space.lg }} />
       )}
     </View>

@@ -9,6 +9,7 @@ import type { Option } from '@/components/ui/Segmented';
 interface Props<Value> {
   label: string;
   icon?: IconName;
+  iconOnly?: boolean;
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
@@ -20,6 +21,7 @@ interface Props<Value> {
 export function ChoiceChip<Value>({
   label,
   icon,
+  iconOnly,
   options,
   value,
   onChange,
@@ -30,6 +32,7 @@ export function ChoiceChip<Value>({
   const isSet = value !== undefined;
   // A tag or a scope can go out of use while it is the filter.
   const chosen = options.find((option) => option.value === value)?.label ?? String(value);
+  const text = isSet ? chosen : label;
 
   function choose(next: Value | undefined) {
     setIsOpen(false);
@@ -42,7 +45,7 @@ export function ChoiceChip<Value>({
       <Chip
         role="button"
         label={isSet ? `${label}: ${chosen}` : label}
-        text={isSet ? chosen : label}
+        text={iconOnly ? '' : text}
         icon={icon}
         trailingIcon={icon ? undefined : 'chevronDown'}
         selected={isSet && onClear !== undefined}

@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Option } from '@/components/ui/Segmented';
 import { useScopes, useTags } from '@/hooks/useLabels';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { isFiltering, type QuestionFilter } from '@/lib/questions/filter';
 import { CATEGORIES, LEVELS } from '@/lib/questions/kinds';
 import type { Label } from '@/services/questions/labels';
@@ -12,13 +14,14 @@ import { ChoiceChip } from './ChoiceChip';
 
 const asOption = ({ name }: Label) => ({ value: name, label: name });
 
-interface Props {
-  filter: QuestionFilter;
-  onChange(filter: QuestionFilter): void;
+interface Props extends Omit<QuestionFilter, 'search'> {
+  onChange(changes: QuestionFilter): void;
+  onClear(): void;
 }
 
-export function FilterBar({ filter, onChange }: Props) {
+export const FilterBar = memo(function FilterBar({ onChange, onClear, ...filter }: Props) {
   const { t } = useTranslation();
+  const { isNarrow, gutter } = useWindowSize();
   const scopes = useScopes();
   const tags = useTags();
 
@@ -30,8 +33,8 @@ export function FilterBar({ filter, onChange }: Props) {
       label={t(`library.filters.${key}`)}
       options={options}
       value={filter[key]}
-      onChange={(value) => onChange({ ...filter, [key]: value })}
-      onClear={() => onChange({ ...filter, [key]: undefined })}
+      onChange={(value) => onChange({ [key]: value })}
+      onClear={() => onChange({ [key]: undefined })}
     />
   );
 
@@ -39,18 +42,18 @@ export function FilterBar({ filter, onChange }: Props) {
     <Chip
       label={t(`common.${key}`)}
       selected={filter[key] ?? false}
-      onPress={() => onChange({ ...filter, [key]: !filter[key] })}
+      onPress={() => onChange({ [key]: !filter[key] })}
     />
   );
 
   return (
-    <ChipRow scroll>
-      {isFiltering({ ...filter, search: undefined }) && (
+    <ChipRow scroll bleed={isNarrow ? gutter : 0}>
+      {isFiltering(filter) && (
         <Chip
           icon="close"
           label={t('library.clearFilters')}
           text={t('library.clear')}
-          onPress={() => onChange({})}
+          onPress={onClear}
         />
       )}
       {choice('scope', scopes.map(asOption))}
@@ -67,4 +70,4 @@ export function FilterBar({ filter, onChange }: Props) {
       {toggle('archived')}
     </ChipRow>
   );
-}
+});

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,15 +6,14 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { TouchableRow } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
-import { useDueText } from '@/hooks/useDueText';
 import type { Card } from '@/services/questions/cards';
 
 import { CardPicture } from './CardPicture';
+import type { DescribeCard } from './useDescribeCard';
 
 interface Props {
   card: Card;
-  /** Its scope's colour. */
-  color: string;
+  describe: DescribeCard;
   onPress(card: Card): void;
   onLongPress?(card: Card): void;
   /** Leave it out where cards are not being selected. */
@@ -26,22 +24,21 @@ interface Props {
 
 export const QuestionCard = memo(function QuestionCard({
   card,
-  color,
+  describe,
   onPress,
   onLongPress,
   selected,
   style,
   testID,
 }: Props) {
-  const { t } = useTranslation();
-  const due = useDueText()(card);
+  const { color, due, hint } = describe(card);
   return (
     <TouchableRow
       testID={testID}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       label={card.title}
-      accessibilityHint={card.chronic ? `${due}, ${t('common.chronic')}` : due}
+      accessibilityHint={hint}
       onPress={() => onPress(card)}
       onLongPress={onLongPress && (() => onLongPress(card))}
       style={[styles.card, { borderColor: selected ? colors.accent : color }, style]}

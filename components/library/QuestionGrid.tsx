@@ -1,13 +1,13 @@
-import { memo, useDeferredValue, useMemo, type Ref } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, type RefObject } from 'react';
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
-import { useScopeColor } from '@/hooks/useScopeColor';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import type { Card } from '@/services/questions/cards';
 import type { CardPage } from '@/services/questions/find-questions';
 
 import { QuestionCard } from './QuestionCard';
+import { useDescribeCard, type DescribeCard } from './useDescribeCard';
 
 const CAPTION_HEIGHT = 60;
 /** The least that the tab bar, search and filters take from the window. */
@@ -25,7 +25,7 @@ interface Props extends GridProps {
   page: CardPage;
   /** Reports the position of the first card in view. */
   onScrollTo(position: number): void;
-  ref: Ref<FlatList<number>>;
+  list: RefObject<FlatList<number> | null>;
 }
 
 function useGridShape() {
@@ -49,20 +49,41 @@ export const QuestionGrid = memo(function QuestionGrid({
   page,
   onScrollTo,
   bottomPadding,
-  ref,
+  list,
   ...handlers
 }: Props) {
   const { columns, rowHeight, rowsInView, row } = useGridShape();
-  const scopeColor = useScopeColor();
+  const describe = useDescribeCard();
+  const first = useRef({ position: 0, columns, rowHeight });
   // A new result starts at the top, so the rows there are drawn first and the rest just after.
   const settled = useDeferredValue(page);
   const rowsOf = ({ total }: CardPage) => Math.ceil(total / columns);
   const rowCount = Math.min(rowsOf(page), Math.max(rowsInView, rowsOf(settled)));
   const rows = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount]);
 
+  const isReshaped = () =>
+    first.current.columns !== columns || first.current.rowHeight !== rowHeight;
+
+  function follow(offset: number) {
+    if (isReshaped()) return keepPlace();
+    first.current.position = Math.floor(Math.max(0, offset) / rowHeight) * columns;
+    onScrollTo(first.current.position);
+  }
+
+  /** After a rotation the same offset would show other cards, which have not been read. */
+  function keepPlace() {
+    if (!isReshaped()) return;
+    const { position } = first.current;
+    first.current = { position, columns, rowHeight };
+    list.current?.scrollToOffset({
+      offset: Math.floor(position / columns) * rowHeight,
+      animated: false,
+    });
+  }
+
   return (
     <FlatList
-      ref={ref}
+      ref={list}
       testID="question-grid"
       data={rows}
       renderItem={({ index }) => (
@@ -70,14 +91,13 @@ export const QuestionGrid = memo(function QuestionGrid({
           page={index < rowsInView ? page : settled}
           start={index * columns}
           columns={columns}
-          scopeColor={scopeColor}
+          describe={describe}
           style={row}
           {...handlers}
         />
       )}
-      onScroll={({ nativeEvent }) =>
-        onScrollTo(Math.floor(nativeEvent.contentOffset.y / rowHeight) * columns)
-      }
+      onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+      onContentSizeChange={keepPlace}
       keyExtractor={String}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       initialNumToRender={rowsInView}
@@ -94,19 +114,11 @@ interface RowProps extends Omit<GridProps, 'bottomPadding'> {
   page: CardPage;
   start: number;
   columns: number;
-  scopeColor(scope: string): string;
+  describe: DescribeCard;
   style: ViewStyle;
 }
 
-const Row = memo(function Row({
-  page,
-  start,
-  columns,
-  scopeColor,
-  style,
-  selectedIds,
-  ...presses
-}: RowProps) {
+const Row = memo(function Row({ page, start, columns, style, selectedIds, ...shared }: RowProps) {
   function renderCell(_: unknown, column: number) {
     const card = page.cards[start + column - page.offset];
     if (!card) {
@@ -118,10 +130,9 @@ const Row = memo(function Row({
         key={column}
         testID="question-card"
         card={card}
-        color={scopeColor(card.scope)}
         selected={selectedIds?.has(card.id)}
         style={styles.cell}
-        {...presses}
+        {...shared}
       />
     );
   }

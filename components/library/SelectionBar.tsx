@@ -12,6 +12,7 @@ import { useBackPress } from '@/hooks/useBackPress';
 import { useHideAddButton } from '@/hooks/useBottomClearance';
 import { useQuestionActions } from '@/hooks/useQuestionActions';
 import { useWindowSize } from '@/hooks/useWindowSize';
+import { PAPER_LIMIT } from '@/lib/paper/draft';
 import type { QuestionQuery } from '@/services/questions/find-questions';
 import { useLazyQuestionIdsQuery } from '@/store/questions-api';
 
@@ -26,7 +27,7 @@ interface Props {
 
 export function SelectionBar({ query, selectedIds, onChange }: Props) {
   const { t } = useTranslation();
-  const { isPhone } = useWindowSize();
+  const { isNarrow } = useWindowSize();
   const isFocused = useIsFocused();
   const hideAddButton = useHideAddButton();
   const [findIds] = useLazyQuestionIdsQuery();
@@ -51,7 +52,12 @@ export function SelectionBar({ query, selectedIds, onChange }: Props) {
     {
       icon: 'paper',
       label: t('library.selection.paper'),
-      onPress: () => router.navigate({ pathname: '/papers/new', params: { ids: ids.join() } }),
+      // One more than fits lets the builder say that some were left out.
+      onPress: () =>
+        router.navigate({
+          pathname: '/papers/new',
+          params: { ids: ids.slice(0, PAPER_LIMIT + 1).join() },
+        }),
     },
     {
       icon: 'archive',
@@ -63,7 +69,7 @@ export function SelectionBar({ query, selectedIds, onChange }: Props) {
 
   return (
     <ActionBar>
-      <View style={[styles.summary, isPhone && styles.ownLine]}>
+      <View style={[styles.summary, isNarrow && styles.ownLine]}>
         <AppText variant="small" color="textSecondary" aria-live="polite">
           {t('library.selection.count', { count: ids.length })}
         </AppText>
@@ -73,9 +79,9 @@ export function SelectionBar({ query, selectedIds, onChange }: Props) {
         <Button
           key={icon}
           pill
-          icon={isPhone ? undefined : icon}
+          icon={isNarrow ? undefined : icon}
           disabled={ids.length === 0}
-          style={isPhone && styles.tight}
+          style={isNarrow && styles.tight}
           {...action}
         />
       ))}

@@ -50,6 +50,13 @@ export function Calendar({ overview: { today, studied, outlook, exam } }: { over
             {t('today.calendar.coming')}
           </AppText>
         </View>
+        {monthsAhead !== 0 && (
+          <IconButton
+            icon="calendar"
+            label={t('today.calendar.thisMonth')}
+            onPress={() => setMonthsAhead(0)}
+          />
+        )}
         <IconButton
           icon="chevronLeft"
           label={t('today.calendar.previous')}

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
-import { Panel } from '@/components/ui/Panel';
+import { Panel, usePanelPadding } from '@/components/ui/Panel';
 import { colors, radius, space } from '@/constants/theme';
 import { useDates } from '@/hooks/useDates';
 import { useScopeColor } from '@/hooks/useScopeColor';
@@ -24,7 +24,8 @@ export function QueuePanel({ overview }: { overview: Overview }) {
   const dates = useDates();
   const colorOf = useScopeColor();
   const startReview = useStartReview();
-  const { isPhone } = useWindowSize();
+  const { isNarrow } = useWindowSize();
+  const padding = usePanelPadding();
   const [chosen, setChosen] = useState<string>();
 
   const { queue, upcoming, nextDue } = overview;
@@ -38,7 +39,7 @@ export function QueuePanel({ overview }: { overview: Overview }) {
 
   return (
     <Panel style={shown.length > 0 && styles.growing}>
-      <View style={[styles.head, !isPhone && styles.headInRow]}>
+      <View style={[styles.head, !isNarrow && styles.headInRow]}>
         <DueCount overview={overview} />
         {queue.length > 0 ? (
           <Button
@@ -58,12 +59,14 @@ export function QueuePanel({ overview }: { overview: Overview }) {
         )}
       </View>
       {scopes.length > 1 && (
-        <ChipRow scroll>
+        <ChipRow scroll bleed={padding}>
           {[undefined, ...scopes].map((scope) => (
             <Chip
               key={JSON.stringify([scope])}
               role="radio"
               label={`${nameOf(scope)} · ${inScope(scope).length}`}
+              text={nameOf(scope)}
+              count={inScope(scope).length}
               dotColor={scope && colorOf(scope)}
               selected={scope === chosen}
               onPress={() => setChosen(scope)}
@@ -78,7 +81,7 @@ export function QueuePanel({ overview }: { overview: Overview }) {
           {t('common.questions', { count: upcoming.length })}
         </AppText>
       ) : null}
-      <Previews cards={shown} colorOf={colorOf} />
+      <Previews cards={shown} />
     </Panel>
   );
 }

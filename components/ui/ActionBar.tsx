@@ -3,11 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/constants/theme';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 /** A row of pill buttons along the bottom of a screen. */
 export function ActionBar({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.bar, { paddingBottom: bottom + space.md }]}>{children}</View>;
+  const [size, measure] = useMeasuredSize();
+  useToastClearance(size?.height);
+  return (
+    <View onLayout={measure} style={[styles.bar, { paddingBottom: bottom + space.md }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

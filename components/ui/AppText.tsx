@@ -21,11 +21,14 @@ export function AppText({
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[variants[variant], tones[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
 
 const variants = StyleSheet.create(typography);
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -12,12 +12,23 @@ interface Props extends Omit<TouchableProps, 'children'> {
   text?: string;
   /** Leave it out on a chip that is an action and not a choice. */
   selected?: boolean;
+  /** A figure after the text, which a long text cannot push out. */
+  count?: number;
   icon?: IconName;
   trailingIcon?: IconName;
   dotColor?: string;
 }
 
-export function Chip({ text, selected, icon, trailingIcon, dotColor, style, ...rest }: Props) {
+export function Chip({
+  text,
+  selected,
+  count,
+  icon,
+  trailingIcon,
+  dotColor,
+  style,
+  ...rest
+}: Props) {
   const color = selected ? 'onAccent' : 'text';
   const role = rest.role ?? (selected === undefined ? 'button' : 'checkbox');
   return (
@@ -30,9 +41,16 @@ export function Chip({ text, selected, icon, trailingIcon, dotColor, style, ...r
       <View style={[styles.chip, selected && styles.selected]}>
         {dotColor ? <Dot color={dotColor} /> : null}
         {icon && <Icon name={icon} size={17} color={color} />}
-        <AppText variant="small" color={color} numberOfLines={1} style={styles.text}>
-          {text ?? rest.label}
-        </AppText>
+        {text !== '' && (
+          <AppText variant="small" color={color} numberOfLines={1} style={styles.text}>
+            {text ?? rest.label}
+          </AppText>
+        )}
+        {count !== undefined && (
+          <AppText variant="small" color={selected ? 'onAccent' : 'textSecondary'}>
+            {count}
+          </AppText>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>

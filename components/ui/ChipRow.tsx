@@ -6,18 +6,20 @@ import { space } from '@/constants/theme';
 interface Props {
   /** One line that scrolls sideways, instead of wrapping. */
   scroll?: boolean;
+  /** The padding around it, which a line that scrolls runs through. */
+  bleed?: number;
   children: ReactNode;
 }
 
-export function ChipRow({ scroll, children }: Props) {
+export function ChipRow({ scroll, bleed = 0, children }: Props) {
   if (!scroll) return <View style={[styles.row, styles.wrap]}>{children}</View>;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.line}
-      contentContainerStyle={styles.row}
+      style={[styles.line, { marginHorizontal: -bleed }]}
+      contentContainerStyle={[styles.row, { paddingHorizontal: bleed }]}
     >
       {children}
     </ScrollView>

@@ -1,4 +1,5 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from 'expo-symbols';
+import { memo } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -45,6 +46,7 @@ const SYMBOLS = {
   info: ['info.circle', 'info'],
   key: ['key', 'key'],
   keyboard: ['keyboard', 'keyboard'],
+  language: ['globe', 'language'],
   merge: ['arrow.triangle.merge', 'merge'],
   note: ['note.text', 'sticky_note_2'],
   paper: ['doc.text', 'description'],
@@ -84,7 +86,7 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: Props) {
   const [ios, material] = SYMBOLS[name];
   // Android draws the symbol as text, which would otherwise grow with the system's text size.
   const textScale = Platform.OS === 'android' ? PixelRatio.getFontScale() : 1;
@@ -98,4 +100,4 @@ export function Icon({ name, size = 20, color = 'text' }: Props) {
       />
     </View>
   );
-}
+});

@@ -46,7 +46,8 @@ export function ListRow({
           {value}
         </AppText>
       ) : null}
-      {children ?? (onPress && <Icon name="chevronRight" size={18} color="textMuted" />)}
+      {children ??
+        (onPress && !destructive && <Icon name="chevronRight" size={18} color="textMuted" />)}
     </>
   );
   if (!onPress) return <View style={[styles.row, style]}>{content}</View>;

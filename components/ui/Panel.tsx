@@ -6,11 +6,16 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 
 import { AppText } from './AppText';
 
+const PADDING = 20;
+const COMPACT_PADDING = space.lg;
+
 interface Props extends ViewProps {
   title?: string;
   /** Shown opposite the title. */
   action?: ReactNode;
 }
+
+export const usePanelPadding = (): number => (useWindowSize().isPhone ? COMPACT_PADDING : PADDING);
 
 /** A section of a screen, on a card. */
 export function Panel({ title, action, style, children, ...rest }: Props) {
@@ -33,13 +38,13 @@ export function Panel({ title, action, style, children, ...rest }: Props) {
 const styles = StyleSheet.create({
   panel: {
     gap: space.md,
-    padding: 20,
+    padding: PADDING,
     borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  compact: { padding: space.lg },
+  compact: { padding: COMPACT_PADDING },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flexGrow: 1, flexShrink: 1 },
 });

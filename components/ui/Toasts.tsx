@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, size, space } from '@/constants/theme';
@@ -14,29 +15,42 @@ type Notice = { message: string; action?: ToastAction } | { error: unknown };
 
 const GLANCE_MS = 3000;
 const READ_MS = 8000;
-/** Under the tab bar or the screen's header, where the keyboard cannot hide it. */
-const TOP_OFFSET = 84;
+/** Clears the floating Add button, or one row of controls. */
+const LEAST_CLEARANCE = size.addButton + space.lg;
 
 /** Shows one toast at a time, above its children. */
 export function Toasts({ children }: { children: ReactNode }) {
   const [notice, setNotice] = useState<Notice | null>(null);
+  const [bars, setBars] = useState<{ height: number }[]>([]);
   const toaster = useMemo<Toaster>(
     () => ({
       show: (message, action) => setNotice({ message, action }),
       showError: (error) => setNotice({ error }),
+      keepAbove(height) {
+        const bar = { height };
+        setBars((others) => [...others, bar]);
+        return () => setBars((all) => all.filter((other) => other !== bar));
+      },
     }),
     [],
   );
+  const clearance = Math.max(LEAST_CLEARANCE, ...bars.map(({ height }) => height));
   return (
     <ToastContext value={toaster}>
       {children}
-      {notice && <Toast notice={notice} onGone={setNotice} />}
+      {notice && <Toast notice={notice} clearance={clearance} onGone={setNotice} />}
     </ToastContext>
   );
 }
 
-function Toast({ notice, onGone }: { notice: Notice; onGone(notice: null): void }) {
-  const { top } = useSafeAreaInsets();
+interface ToastProps {
+  notice: Notice;
+  clearance: number;
+  onGone(notice: null): void;
+}
+
+function Toast({ notice, clearance, onGone }: ToastProps) {
+  const { bottom } = useSafeAreaInsets();
   const errorText = useErrorText();
   const isError = 'error' in notice;
   const { message, action } = isError ? { message: errorText(notice.error), action: null } : notice;
@@ -49,8 +63,9 @@ function Toast({ notice, onGone }: { notice: Notice; onGone(notice: null): void 
   }, [action, isError, message, notice, onGone]);
 
   return (
-    <View style={[styles.layer, { top: top + TOP_OFFSET }]}>
-      <View
+    <View style={[styles.layer, { bottom: bottom + clearance + space.lg }]}>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
         role={isError ? 'alert' : 'status'}
         style={[styles.toast, action ? styles.withAction : styles.passive]}
       >
@@ -69,7 +84,7 @@ function Toast({ notice, onGone }: { notice: Notice; onGone(notice: null): void 
             }}
           />
         )}
-      </View>
+      </KeyboardStickyView>
     </View>
   );
 }
@@ -77,9 +92,11 @@ function Toast({ notice, onGone }: { notice: Notice; onGone(notice: null): void 
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
+    top: 0,
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
   toast: {
@@ -92,7 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.tint,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.toast,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
   passive: { pointerEvents: 'none' },

@@ -99,3 +99,11 @@ describe('filters and sorting', () => {
     },
   );
 });
+
+test('an empty result says why it is empty', async () => {
+  expect(await find({})).toMatchObject({ whyEmpty: 'noQuestions' });
+  const id = await addQuestion(app, { level: 1 });
+  expect(await find({ level: 5 })).toMatchObject({ whyEmpty: 'noMatch' });
+  await setArchived(app, { ids: [id], archived: true });
+  expect(await find({})).toMatchObject({ whyEmpty: 'allArchived' });
+});

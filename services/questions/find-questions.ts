@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 
-import type { QuestionFilter, QuestionSort } from '@/lib/questions/filter';
+import { isFiltering, type QuestionFilter, type QuestionSort } from '@/lib/questions/filter';
 import { tagKey } from '@/lib/questions/tags';
 import { likePatterns } from '@/lib/search/search-text';
 import type { AppContext } from '@/services/context';
@@ -20,10 +20,16 @@ export interface Slice {
 }
 
 /** Each follows an index, and ends in the id so that it is total. `due` is the queue's order. */
+const SORT_KEYS = {
+  newest: [questions.createdAt, questions.id],
+  due: [questions.dueAt, questions.createdAt, questions.id],
+  missed: [questions.wrongStreakTotal, questions.createdAt, questions.id],
+};
+
 export const ORDERS: Record<QuestionSort, SQL[]> = {
-  newest: [desc(questions.createdAt), desc(questions.id)],
-  due: [asc(questions.dueAt), asc(questions.createdAt), asc(questions.id)],
-  missed: [desc(questions.wrongStreakTotal), desc(questions.createdAt), desc(questions.id)],
+  newest: SORT_KEYS.newest.map(desc),
+  due: SORT_KEYS.due.map(asc),
+  missed: SORT_KEYS.missed.map(desc),
 };
 
 function holdsWords(search: string): SQL | undefined {
@@ -66,11 +72,15 @@ export async function readQuestionIds(
 export const findQuestionIds = (app: AppContext, query: QuestionQuery & Partial<Slice>) =>
   app.notebook.read((db) => readQuestionIds(db, query));
 
+export type WhyEmpty = 'noQuestions' | 'allArchived' | 'noMatch';
+
 /** The part of a result that is on screen, and the size of the whole. */
 export interface CardPage {
   total: number;
   offset: number;
   cards: Card[];
+  /** Set when the total is 0. */
+  whyEmpty?: WhyEmpty;
 }
 
 async function readSlice(db: Db, query: QuestionQuery & Slice) {
@@ -81,7 +91,7 @@ async function readSlice(db: Db, query: QuestionQuery & Slice) {
   // A search reads every text, so one pass both counts and cuts the slice.
   const rows = await db.all<[string, number]>(sql`
     with found as materialized (
-      select id, created_at, due_at, wrong_streak_total from questions where ${matching(filter)}
+      select ${sql.join(SORT_KEYS[sort], sql`, `)} from questions where ${matching(filter)}
     )
     select id, (select count(*) from found) from found as questions
     order by ${sql.join(ORDERS[sort], sql`, `)} limit ${limit} offset ${offset}
@@ -90,8 +100,14 @@ async function readSlice(db: Db, query: QuestionQuery & Slice) {
   return { ids: rows.map(([id]) => id), total };
 }
 
+async function explainEmpty(db: Db, filter: QuestionFilter): Promise<WhyEmpty> {
+  if (isFiltering(filter)) return 'noMatch';
+  return (await countQuestions(db, { archived: true })) > 0 ? 'allArchived' : 'noQuestions';
+}
+
 export const findCards = (app: AppContext, query: QuestionQuery & Slice): Promise<CardPage> =>
   app.notebook.read(async (db) => {
     const { ids, total } = await readSlice(db, query);
-    return { total, offset: query.offset, cards: await readCards(db, ids) };
+    const whyEmpty = total === 0 ? await explainEmpty(db, query.filter) : undefined;
+    return { total, offset: query.offset, cards: await readCards(db, ids), whyEmpty };
   });
