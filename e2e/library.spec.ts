@@ -69,7 +69,7 @@ test('tags are renamed, merged and deleted, and the language is remembered', asy
   await addThree(page);
   await openTab(page, 'Settings');
   await expectAccessible(page);
-  await button(page, 'Manage tags').click();
+  await button(page, 'Tag management').click();
   await button(page, 'Rename').first().click();
   await field(page, 'Tag name').fill('analysis');
   await answerDialog(page, 'Rename');
@@ -111,7 +111,12 @@ test('a question is enlarged, given text and deleted', async ({ page }) => {
   await answerDialog(page, 'Keep editing');
   await button(page, 'Save').click();
   await expect(button(page, 'Edit text')).toBeVisible();
+  await button(page, 'Add the answer').click();
+  await field(page, 'Answer').fill('One half');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit answer')).toBeVisible();
   await page.reload();
+  await expect(text(page, 'One half')).toBeVisible();
   await expect(text(page, 'Evaluate the integral')).toBeVisible();
 
   await button(page, 'Delete').click();

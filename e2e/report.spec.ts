@@ -10,6 +10,7 @@ test('acceptance 8: three wrong reviews put a question in the chronic list', asy
   for (let day = 0; day < 3; day++) await studyAfter(page, 1, ['Wrong']);
 
   await openTab(page, 'Report');
+  await expect(button(page, 'Stubborn')).toContainText('missed 3 times');
   await page.getByRole('link', { name: 'Chronic list, 1' }).click();
   const row = shown(page, 'question-row');
   await expect(row).toHaveAccessibleName(

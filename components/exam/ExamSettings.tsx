@@ -57,7 +57,7 @@ function ExamForm({ settings: { examName, examDay } }: { settings: Settings }) {
           error={nameSaving.error && errorText(nameSaving.error)}
         />
       </View>
-      <ListRow label={t('exam.settings.date')}>
+      <ListRow icon="flag" label={t('exam.settings.date')}>
         <DateTimePicker
           mode="date"
           label={t('exam.settings.date')}

@@ -28,7 +28,11 @@ export function Readiness({ scopes }: { scopes: ScopeReadiness[] }) {
               </AppText>
               <View style={styles.line}>
                 {STANDINGS.map((standing) => (
-                  <AppText key={standing} variant="caption" color={COLORS[standing]}>
+                  <AppText
+                    key={standing}
+                    variant="caption"
+                    color={row[standing] > 0 ? COLORS[standing] : 'textMuted'}
+                  >
                     {t(`exam.readiness.${standing}`, { number: row[standing] })}
                   </AppText>
                 ))}

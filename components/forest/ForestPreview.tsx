@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   link: { flexGrow: 1.5, minHeight: 112 },
   picture: { flexGrow: 1, alignItems: 'flex-start', padding: space.md },
   caption: {
+    overflow: 'hidden',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.card,

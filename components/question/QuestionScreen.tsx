@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AiActions } from '@/components/ai/AiActions';
 import { AiPanel } from '@/components/ai/AiPanel';
 import { SessionHistory } from '@/components/history/SessionHistory';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Columns, useHasTwoColumns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
@@ -17,34 +20,35 @@ import type { Question } from '@/services/questions/read-question';
 
 import { AnswerPanel } from './AnswerPanel';
 import { KeepOrDelete } from './KeepOrDelete';
-import { PhotoSlot } from './PhotoSlot';
+import { PhotoCard } from './PhotoCard';
 import { QuestionFacts } from './QuestionFacts';
 import { SchedulePanel } from './SchedulePanel';
 import { TextEditor, type TextKind } from './TextEditor';
 import { TextPanel } from './TextPanel';
+import { TypedQuestion } from './TypedQuestion';
 
 export function QuestionScreen({ question }: { question: Question }) {
   const { t } = useTranslation();
-  const { isPhone } = useWindowSize();
+  const { isNarrow } = useWindowSize();
   const isWide = useHasTwoColumns();
   const dates = useDates();
   const startReview = useStartReview();
   const [aiRequest, setAiRequest] = useState<AiRequest>();
   const [editedText, setEditedText] = useState<TextKind>();
-  // The photo and the schedule show at once, without waiting for maths to be typeset.
-  const isSettled = useDeferredValue(true, false);
+  const { id, photo } = question;
 
   const reviewNow = (
     <Button
       variant="primary"
-      pill={!isPhone}
-      icon="pen"
+      pill
+      icon="play"
       label={t('question.reviewNow')}
-      onPress={() => startReview({ kind: 'picked', ids: [question.id] })}
+      onPress={() => startReview({ kind: 'picked', ids: [id] })}
+      style={isNarrow && styles.wholeBar}
     />
   );
   const schedule = <SchedulePanel question={question} />;
-  const text = <TextPanel question={question} onEdit={() => setEditedText('text')} />;
+  const editText = () => setEditedText('text');
 
   return (
     <Screen
@@ -57,13 +61,14 @@ export function QuestionScreen({ question }: { question: Question }) {
             variant="secondary"
             icon="edit"
             label={t('common.edit')}
-            onPress={() => router.navigate(`/question/${question.id}/edit`)}
+            onPress={() => router.navigate(`/question/${id}/edit`)}
           />
-          {!isPhone && reviewNow}
+          {!isNarrow && reviewNow}
         </ScreenHeader>
       }
       footer={
         <>
+          {isNarrow && <ActionBar>{reviewNow}</ActionBar>}
           {editedText && (
             <TextEditor
               question={question}
@@ -81,37 +86,36 @@ export function QuestionScreen({ question }: { question: Question }) {
         </>
       }
     >
-      <QuestionFacts question={question} />
       <Columns
         ratio={1.45}
         left={
           <>
-            {!question.photo && text}
-            <PhotoSlot question={question} role="question" />
-            {isPhone && reviewNow}
-            {!isWide && schedule}
-            {isSettled && question.photo && text}
-            {isSettled && (
-              <AnswerPanel
-                question={question}
-                onEditText={() => setEditedText('explanationText')}
-              />
+            {photo ? (
+              <PhotoCard questionId={id} role="question" photo={photo} />
+            ) : (
+              <TypedQuestion question={question} onEdit={editText} />
             )}
+            <QuestionFacts question={question} />
+            {!isWide && schedule}
+            <BelowFold>
+              {photo && <TextPanel question={question} onEdit={editText} />}
+              <AnswerPanel question={question} onEdit={setEditedText} />
+            </BelowFold>
           </>
         }
         right={
           <>
             {isWide && schedule}
-            {isSettled && (
-              <>
-                <AiActions question={question} onOpen={setAiRequest} />
-                <SessionHistory question={question} />
-                <KeepOrDelete question={question} />
-              </>
-            )}
+            <BelowFold>
+              <AiActions question={question} onOpen={setAiRequest} />
+              <SessionHistory question={question} />
+              <KeepOrDelete question={question} />
+            </BelowFold>
           </>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ wholeBar: { flexGrow: 1 } });

@@ -10,7 +10,7 @@ import { useConfirmDiscard, useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { Question } from '@/services/questions/read-question';
 import { useUpdateQuestionMutation } from '@/store/questions-api';
 
-export type TextKind = 'text' | 'explanationText';
+export type TextKind = 'text' | 'explanationText' | 'answer' | 'note';
 
 interface Props {
   question: Question;
@@ -45,6 +45,7 @@ export function TextEditor({ question, kind, onClose }: Props) {
       <RichTextField
         label={t(`question.text.${kind}`)}
         defaultValue={opened}
+        multiline={kind === 'text' || kind === 'explanationText'}
         error={error}
         onChangeText={(text) => {
           typed.current = text;

@@ -1,49 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
-import { AiTextBadge } from '@/components/ai/AiNotices';
-import { RichText } from '@/components/text/RichText';
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { Panel } from '@/components/ui/Panel';
 import type { Question } from '@/services/questions/read-question';
 
-import type { TextKind } from './TextEditor';
+import { Additions } from './Additions';
+import { TextSection } from './TextSection';
 
-interface Props {
-  question: Question;
-  onEdit(): void;
-}
-
-export function TextPanel({ question, onEdit }: Props) {
+/** The text of a question that has a photo. */
+export function TextPanel({ question, onEdit }: { question: Question; onEdit(): void }) {
   const { t } = useTranslation();
+  if (question.text) {
+    return (
+      <Panel>
+        <TextSection isWholePanel question={question} kind="text" onEdit={onEdit} />
+      </Panel>
+    );
+  }
   return (
     <Panel title={t('question.text.text')}>
-      {!question.text && (
-        <AppText variant="small" color="textMuted">
-          {t('question.text.none')}
-        </AppText>
-      )}
-      <EditableText question={question} kind="text" onEdit={onEdit} />
+      <AppText variant="small" color="textSecondary">
+        {t('question.text.none')}
+      </AppText>
+      <Additions
+        offers={[{ icon: 'keyboard', label: t('question.text.add.text'), onPress: onEdit }]}
+      />
     </Panel>
-  );
-}
-
-export function EditableText({ question, kind, onEdit }: Props & { kind: TextKind }) {
-  const { t } = useTranslation();
-  const text = question[kind];
-  const source = kind === 'text' ? question.textSource : question.explanationSource;
-  return (
-    <>
-      {text !== '' && source === 'ai' && <AiTextBadge />}
-      {text !== '' && <RichText text={text} tone="dark" />}
-      <ChipRow>
-        <Chip
-          icon={text ? 'edit' : 'keyboard'}
-          label={t(`question.text.${text ? 'edit' : 'add'}.${kind}`)}
-          onPress={onEdit}
-        />
-      </ChipRow>
-    </>
   );
 }

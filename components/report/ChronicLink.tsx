@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkTile } from '@/components/ui/LinkTile';
 
-export function ChronicLink({ count }: { count: number }) {
+export function ChronicLink({ count, children }: { count: number; children?: ReactNode }) {
   const { t } = useTranslation();
   return (
     <LinkTile
@@ -13,6 +14,8 @@ export function ChronicLink({ count }: { count: number }) {
       hint={t('today.chronicHint')}
       value={t('report.number', { number: count })}
       onPress={() => router.navigate('/chronic')}
-    />
+    >
+      {children}
+    </LinkTile>
   );
 }

@@ -17,11 +17,11 @@ import { useScopeColor } from '@/hooks/useScopeColor';
 import { useStartReview } from '@/hooks/useStartReview';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useWindowSize } from '@/hooks/useWindowSize';
+import { CHRONIC_LIST } from '@/lib/questions/filter';
 import { useCardPageQuery } from '@/store/questions-api';
 
 import { ChronicRow } from './ChronicRow';
 
-const CHRONIC = { filter: { chronic: true }, sort: 'missed' } as const;
 const PAGE = 60;
 const TWO_COLUMNS_FROM = 980;
 
@@ -32,7 +32,7 @@ export function ChronicScreen() {
   const paddingBottom = useBottomClearance(false);
   const columns = useWindowSize().width >= TWO_COLUMNS_FROM ? 2 : 1;
   const [limit, setLimit] = useState(PAGE);
-  const query = useCardPageQuery({ ...CHRONIC, offset: 0, limit }, useWhileFocused());
+  const query = useCardPageQuery({ ...CHRONIC_LIST, offset: 0, limit }, useWhileFocused());
   const count = useHeld(query.data?.total);
 
   const header = (
@@ -46,7 +46,7 @@ export function ChronicScreen() {
           pill
           icon="play"
           label={t('report.chronic.reviewAll')}
-          onPress={() => startReview({ kind: 'matching', ...CHRONIC })}
+          onPress={() => startReview({ kind: 'matching', ...CHRONIC_LIST })}
         />
       ) : null}
     </ScreenHeader>

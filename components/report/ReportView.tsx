@@ -1,16 +1,18 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Readiness } from '@/components/exam/Readiness';
 import { BelowFold } from '@/components/ui/BelowFold';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { space } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import type { Report } from '@/services/report/report';
 
 import { Causes } from './Causes';
-import { ChronicLink } from './ChronicLink';
+import { ChronicPanel } from './ChronicPanel';
 import { OtherTags, Weaknesses } from './Tags';
 import { WeeklyTrend } from './WeeklyTrend';
 
@@ -21,11 +23,13 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
   const { width, fontScale } = useWindowSize();
   if (report.readiness.length === 0 && report.overall.total === 0) {
     return (
-      <EmptyState
-        icon="chart"
-        title={t('report.empty.title')}
-        message={t('report.empty.message')}
-      />
+      <EmptyState icon="chart" title={t('report.empty.title')} message={t('report.empty.message')}>
+        <Button
+          variant="primary"
+          label={t('today.empty.capture')}
+          onPress={() => router.navigate('/capture')}
+        />
+      </EmptyState>
     );
   }
 
@@ -37,9 +41,11 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
   );
   const patterns = (
     <>
-      <ChronicLink count={report.chronicCount} />
+      <ChronicPanel count={report.chronicCount} worst={report.worstChronic} />
       <WeeklyTrend trend={report.trend} overall={report.overall} />
-      <Causes causes={report.causes} />
+      <BelowFold>
+        <Causes causes={report.causes} />
+      </BelowFold>
     </>
   );
   const readiness = (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -47,7 +48,7 @@ export function Weaknesses({ tags }: { tags: Weakness[] }) {
           testID="weak-tag"
           rank={index + 1}
           color="wrong"
-          detail={tag.causes.map(causeText).join(' · ')}
+          detail={tag.causes.map(causeText).join('\u00A0· ')}
           {...factsOf(tag)}
         />
       ))}
@@ -62,9 +63,11 @@ export function OtherTags({ ranked, unranked }: { ranked: TagTally[]; unranked: 
     <>
       {ranked.length > 0 && (
         <Panel title={t('report.tags.title')} action={<Period />}>
-          <ShortList items={ranked} atFirst={8}>
-            {(tag) => <BarRow key={tag.key} color="textMuted" {...factsOf(tag)} />}
-          </ShortList>
+          <View>
+            <ShortList items={ranked} atFirst={8}>
+              {(tag) => <BarRow key={tag.key} color="textMuted" {...factsOf(tag)} />}
+            </ShortList>
+          </View>
         </Panel>
       )}
       {unranked.length > 0 && (

@@ -19,11 +19,13 @@ export function GeneralSettings() {
     <>
       <SettingsCard title={t('settings.general')}>
         <ListRow
+          icon="language"
           label={t('settings.language')}
           value={t(`settings.languages.${language}`)}
           onPress={() => setIsChoosing(true)}
         />
         <ListRow
+          icon="tag"
           label={t('settings.tags.title')}
           detail={t('settings.tags.hint')}
           onPress={() => router.navigate('/tags')}

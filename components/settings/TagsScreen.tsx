@@ -42,13 +42,13 @@ export function TagsScreen() {
 
 function TagList({ tags }: { tags: Label[] }) {
   const { t } = useTranslation();
-  const { isPhone } = useWindowSize();
+  const { isNarrow } = useWindowSize();
   const paddingBottom = useBottomClearance(false);
   const { rename, merge, remove } = useTagActions();
   const [editing, setEditing] = useState<{ tag: string; step: 'rename' | 'merge' }>();
   const close = () => setEditing(undefined);
   const others = tags.filter(({ name }) => name !== editing?.tag);
-  const Action = isPhone ? IconButton : Button;
+  const Action = isNarrow ? IconButton : Button;
 
   return (
     <>
@@ -64,12 +64,14 @@ function TagList({ tags }: { tags: Label[] }) {
           >
             <Action
               variant="plain"
+              accessibilityHint={item.name}
               icon="edit"
               label={t('settings.tags.rename')}
               onPress={() => setEditing({ tag: item.name, step: 'rename' })}
             />
             <Action
               variant="plain"
+              accessibilityHint={item.name}
               icon="merge"
               label={t('settings.tags.merge')}
               disabled={tags.length < 2}
@@ -77,6 +79,7 @@ function TagList({ tags }: { tags: Label[] }) {
             />
             <Action
               variant="plain"
+              accessibilityHint={item.name}
               icon="trash"
               label={t('common.delete')}
               onPress={() => remove(item)}

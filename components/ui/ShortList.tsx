@@ -23,7 +23,7 @@ export function ShortList<Item>({ items, atFirst, children }: Props<Item>) {
           variant="plain"
           pill
           icon="chevronDown"
-          label={t('report.showMore', { hidden: items.length - shown })}
+          label={t('common.showMore', { hidden: items.length - shown })}
           onPress={() => setShown(shown + MORE_EACH_TIME)}
         />
       )}

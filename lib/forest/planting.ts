@@ -70,12 +70,14 @@ export function plantHills(forest: readonly ForestMonth[], width: number, height
     );
     const size = scale * depthOf(hill);
     const gap = Math.min(width / (row.length + 0.7), SPACING * size * 1.3);
+    // Neighbouring hills lean apart, so that a tree does not stand right behind another.
+    const lean = hills === 1 ? 0 : (hill % 2) / 2 - 0.25;
     const middle = Math.floor((row.length - 1) / 2);
     const trees = row.map((tree, index): PlantedTree => {
       const wobble = wobbleFor(tree.month);
       const outwards = middle + (index % 2 ? (index + 1) / 2 : -index / 2);
       const place = hills === 1 ? shown.indexOf(tree) : outwards;
-      const x = width / 2 + (place - (row.length - 1) / 2 + wobble() * 0.08) * gap;
+      const x = width / 2 + (place - (row.length - 1) / 2 + lean + wobble() * 0.08) * gap;
       const y = crest(hill, x / width) + (place % 2 ? 0.075 : 0.045) * depthOf(hill);
       return { ...tree, x, y: y * height, scale: size * (1 + wobble() * 0.05) };
     });

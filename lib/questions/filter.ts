@@ -16,4 +16,6 @@ export interface QuestionFilter {
 export const SORTS = ['newest', 'due', 'missed'] as const;
 export type QuestionSort = (typeof SORTS)[number];
 
+export const CHRONIC_LIST = { filter: { chronic: true }, sort: 'missed' } as const;
+
 export const isFiltering = (filter: QuestionFilter): boolean => Object.values(filter).some(Boolean);

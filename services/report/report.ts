@@ -2,6 +2,7 @@ import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Day } from '@/lib/calendar/day';
 import type { ScopeReadiness } from '@/lib/exam/readiness';
+import { CHRONIC_LIST } from '@/lib/questions/filter';
 import { rankCauses, type CauseCount } from '@/lib/report/causes';
 import { trendStart, weeklyTrend, type Trend } from '@/lib/report/trend';
 import {
@@ -17,7 +18,8 @@ import type { Db } from '@/services/database/database';
 import { tags } from '@/services/database/schema/questions';
 import { ALL_TAGS, reportCounts } from '@/services/database/schema/report';
 import { readReadiness } from '@/services/exam/readiness';
-import { countQuestions } from '@/services/questions/find-questions';
+import { readCards, type Card } from '@/services/questions/cards';
+import { countQuestions, readQuestionIds } from '@/services/questions/find-questions';
 
 export interface Weakness extends TagTally {
   causes: CauseCount[];
@@ -32,6 +34,8 @@ export interface Report {
   trend: Trend;
   readiness: ScopeReadiness[];
   chronicCount: number;
+  /** The head of the chronic list. */
+  worstChronic: Card[];
 }
 
 const SUMS = Object.fromEntries(
@@ -69,6 +73,7 @@ export const getReport = (app: AppContext): Promise<Report> =>
       causes: rankCauses(period),
       trend: weeklyTrend(day, days),
       readiness: await readReadiness(db),
-      chronicCount: await countQuestions(db, { chronic: true }),
+      chronicCount: await countQuestions(db, CHRONIC_LIST.filter),
+      worstChronic: await readCards(db, await readQuestionIds(db, { ...CHRONIC_LIST, limit: 3 })),
     };
   });
