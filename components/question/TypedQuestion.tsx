@@ -13,6 +13,8 @@ import { useCanRetakeQuery } from '@/store/capture-api';
 import { openPhotoEditor } from './open-photo-editor';
 import { PaperCard } from './PaperCard';
 
+const FONT_SIZE = 19;
+
 /** A question without a photo has its text on the paper instead. */
 export function TypedQuestion({ question, onEdit }: { question: Question; onEdit(): void }) {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ export function TypedQuestion({ question, onEdit }: { question: Question; onEdit
     <PaperCard tools={tools}>
       <View style={styles.text}>
         {question.textSource === 'ai' && <AiTextBadge />}
-        <RichText text={question.text} tone="paper" />
+        <RichText text={question.text} tone="paper" fontSize={FONT_SIZE} />
       </View>
     </PaperCard>
   );

@@ -32,7 +32,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: Props) {
       />
       <View style={styles.titles}>
         {title ? (
-          <AppText variant={isPhone ? 'strong' : 'heading'} role="heading" numberOfLines={2}>
+          <AppText variant={isPhone ? 'strong' : 'heading'} role="heading" numberOfLines={3}>
             {title}
           </AppText>
         ) : null}
