@@ -93,7 +93,8 @@ export function sampleSessions(
         hasInk: inked.has(question),
       };
       const strokes = session.hasInk ? handwrite(question.working, result, random) : [];
-      return { ...session, sessionId: session.id, strokes };
+      const questionText = question.textOnly ? question.text : null;
+      return { ...session, sessionId: session.id, strokes, questionText };
     }),
   );
   return { sessions, days: [...days.values()] };
