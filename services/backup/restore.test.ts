@@ -1,12 +1,17 @@
+import { getTableColumns } from 'drizzle-orm';
 import { packTar, unpackTar } from 'modern-tar';
 
 import { backupOf, contentsOf, restoreInto } from '@/dev/backup/journeys';
+import { sessionOf } from '@/dev/backup/small-notebook';
 import { newBlob } from '@/dev/documents/blob-documents';
-import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
+import { addQuestion, createTestApp } from '@/dev/testing/test-app';
 import { BACKUP_LIMITS } from '@/lib/backup/format';
+import { saveResult } from '@/services/review/marking';
 
+import { SHAPES } from './check-shapes';
 import { exportRecords } from './export-records';
 import { Cancelled } from './progress';
+import { TABLES } from './tables';
 import { writeArchive } from './write-archive';
 
 const bytesOf = (text) => new TextEncoder().encode(text);
@@ -17,7 +22,10 @@ let expectUntouched;
 
 beforeAll(async () => {
   const source = await createTestApp();
-  await mark(source, await addQuestion(source, { title: 'From the backup' }), 'wrong');
+  const id = await addQuestion(source, { title: 'From the backup' });
+  const points = [1, 3, 5, 7].map((x) => [x, x + 1, 0.5]);
+  const strokes = [{ points, color: '#000000', width: 2 }];
+  await saveResult(source, { ...sessionOf(source, id, 'wrong'), strokes });
   await addQuestion(source, { photo: null, text: 'Text alone' });
   backup = await backupOf(source);
 });
@@ -147,9 +155,21 @@ test.each([
   ['a session without its question', 'sessions', '"question_id":"', '$&x'],
   ['text for a number', 'questions', /"box":\d/, '"box":"first"'],
   ['a missing column', 'questions', '"title"', '"name"'],
+  ['a day that does not exist', 'questions', /"due_at":"[^"]*/, '"due_at":"2027-02-30'],
+  ['an unknown recent result', 'questions', '["wrong"]', '["maybe"]'],
+  ['edits without their covers', 'photos', '"covers"', '"lids"'],
+  ['a stroke without a width', 'session_ink', '"width"', '"girth"'],
+  ['a short point in the middle of a stroke', 'session_ink', '[3,4,0.5]', '[3,4]'],
+  ['a point among the strokes', 'session_ink', '{"points"', '[1,2,3],$&'],
   ['broken JSON', 'questions', /\]$/, ''],
 ])('refuses records with %s', async (_what, table, from, to) => {
   await expectRefusal(await rewritten(`records/${table}/1.json`, from, to), 'altered');
+});
+
+test('knows the shape of every JSON column', () => {
+  const columns = TABLES.flatMap((table) => Object.values(getTableColumns(table)));
+  const unknown = columns.filter((column) => column.dataType === 'json' && !SHAPES.has(column));
+  expect(unknown.map(({ name }) => name)).toEqual([]);
 });
 
 test('refuses sizes past the limits without reading that far', async () => {

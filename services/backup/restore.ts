@@ -14,7 +14,7 @@ import { writeSettings } from '@/services/settings/settings';
 
 import { checkRecords } from './check-records';
 import { countHoldings, type Holdings } from './holdings';
-import { advancing, type Advance, type Watcher } from './progress';
+import { advancing, between, type Advance, type Watcher } from './progress';
 import { readManifest } from './read-archive';
 import { unpack } from './unpack';
 
@@ -46,13 +46,13 @@ async function stage(services: Services, document: StoredDocument, advance: Adva
   }
 
   const generation = await newGeneration(services.files);
-  await unpack(services, { document, manifest, generation, advance });
+  await unpack(services, { document, manifest, generation, advance: between(advance, 0, 0.8) });
 
   const createdAt = Date.parse(manifest.createdAt);
   const staged = await openGeneration(services, generation);
   try {
     const backup = await staged.write(async (db) => {
-      await checkRecords(db);
+      await checkRecords(db, between(advance, 0.8, 1));
       await writeSettings(db, { lastBackupAt: createdAt });
       return countHoldings(db);
     });

@@ -4,12 +4,14 @@ import fc from 'fast-check';
 
 import { backupOf, contentsOf, restoreInto, whileClosed } from '@/dev/backup/journeys';
 import { addQuestion, createTestApp, mark, stubPhoto } from '@/dev/testing/test-app';
+import { defaultLayout } from '@/lib/paper/layout';
 import { RESULTS } from '@/lib/schedule/session';
 import { photos } from '@/services/database/schema/questions';
 import { settings } from '@/services/database/schema/settings';
 import { wipe } from '@/services/notebook/wipe';
 import { deleteQuestions } from '@/services/questions/delete-questions';
 
+import { DAYS } from './check-records';
 import { TABLES } from './tables';
 
 const text = fc.oneof(
@@ -31,11 +33,14 @@ const number = fc.oneof(fc.maxSafeInteger(), fc.double({ min: 0.001, max: 1e13, 
 const photo = fc
   .record({ file: bytes, thumbnail: bytes, original: fc.option(bytes) })
   .map((files) => ({ ...stubPhoto(), ...files }));
-const stroke = fc.record({
-  points: fc.array(fc.tuple(number, number, number)),
-  color: text,
-  width: number,
-});
+const stroke = fc.record(
+  {
+    points: fc.array(fc.tuple(number, number, number)),
+    color: text,
+    width: number,
+  },
+  { noNullPrototype: true },
+);
 
 const life = fc.record({
   question: fc.record({
@@ -51,12 +56,20 @@ const life = fc.record({
   isDeleted: fc.nat(4).map((draw) => draw === 0),
 });
 
+const JSON_COLUMNS = {
+  recentResults: fc.array(fc.constantFrom(...RESULTS)),
+  layout: fc.constantFrom('US', 'KR').map(defaultLayout),
+  stroke,
+  strokes: fc.array(stroke),
+};
+
 function valuesOf(column) {
+  if (DAYS.includes(column)) return fc.constantFrom('1999-12-31', '2027-03-10', '2028-02-29');
   const byType = {
     string: text,
     number: column.primary ? fc.integer() : number,
     boolean: fc.boolean(),
-    json: fc.array(fc.jsonValue()),
+    json: JSON_COLUMNS[column.name],
   };
   return column.enumValues ? fc.constantFrom(...column.enumValues) : byType[column.dataType];
 }
