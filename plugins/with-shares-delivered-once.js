@@ -19,7 +19,9 @@ const RELAUNCH_FOR_EARLY_SHARE = `\
     val host = (application as com.facebook.react.ReactApplication).reactHost
     if (intent.type != null && host?.currentReactContext == null) {
       val afresh = android.content.Intent.FLAG_ACTIVITY_NEW_TASK or android.content.Intent.FLAG_ACTIVITY_CLEAR_TASK
-      startActivity(android.content.Intent(intent).setClass(this, javaClass).addFlags(afresh))
+      val relaunch = android.content.Intent(intent).setClass(this, javaClass).addFlags(afresh)
+      // Android throws on passing on a file: URI, or one that the sender never granted.
+      runCatching { startActivity(relaunch) }
     }
   }`;
 

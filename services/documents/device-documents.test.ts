@@ -58,6 +58,20 @@ test('a cancelled folder picker is no error, and any other failure is', async ()
   await expect(deviceDocuments.createInFolder(KIND)).rejects.toThrow('No activity');
 });
 
+test('on iOS a full disk fails a write through a handle, which is then closed', async () => {
+  Platform.OS = 'ios';
+  const handle = {
+    close: jest.fn(),
+    writeBytes() {
+      throw new Error('The volume is out of space');
+    },
+  };
+  Directory.pickDirectoryAsync = async () => ({ createFile: () => ({ open: () => handle }) });
+  const document = await deviceDocuments.createInFolder(KIND);
+  await expect(document.append(Uint8Array.of(1))).rejects.toThrow('out of space');
+  expect(handle.close).toHaveBeenCalled();
+});
+
 test('leftovers go, apart from what this launch shared and photos that were just picked', async () => {
   const deleted = [];
   const entry = (name, modificationTime) => ({

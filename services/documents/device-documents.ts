@@ -9,8 +9,8 @@ import type { DocumentKind, Documents, NewDocument, StoredDocument } from './doc
 import { sha256 } from './sha256';
 
 const OUTBOX = 'outbox';
-/** The photo modules leave their copies here, location data included. */
-const PHOTO_CACHES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+/** Modules leave copies of the learner's photos here, location data included. */
+const PHOTO_CACHES = ['Camera', 'ImagePicker', 'ImageManipulator', 'Print'];
 /** A photo that was picked just before Android ended the app is still wanted after the restart. */
 const KEEP_PHOTOS_MS = 60 * 60 * 1000;
 const READ_ATTEMPTS = 4;
@@ -52,13 +52,24 @@ function readPiece(file: File, offset: number, length: number, attempt = 1): Uin
   }
 }
 
+/** On iOS, `write` appends through a call that raises an Objective-C exception on a full disk. */
+function appendPiece(file: File, bytes: Uint8Array): void {
+  if (Platform.OS === 'android') return file.write(bytes, { append: true });
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 const stored = (file: File): StoredDocument => ({
   size: file.size,
   read: async (offset, length) => readPiece(file, offset, length),
 });
 
 const started = (file: File, deliver: () => Promise<void>): NewDocument => ({
-  append: async (bytes) => file.write(bytes, { append: true }),
+  append: async (bytes) => appendPiece(file, bytes),
   readBack: async () => stored(file),
   deliver,
   discard: async () => file.delete(),
