@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { showLanguage } from '@/i18n/setup';
 import type { AppContext, Services } from '@/services/context';
-import { openNotebook } from '@/services/notebook/notebook';
+import { closeSharedNotebook, openSharedNotebook } from '@/services/notebook/shared-notebook';
 import { reconcileApiKey } from '@/services/secrets/api-key';
 import { api } from '@/store/api';
 import { languagePreference } from '@/store/settings-api';
@@ -20,7 +20,7 @@ async function open(services: Services, isRestart: boolean): Promise<Launch> {
   const preferences = await services.preferences.readAll().catch(() => undefined);
   showLanguage(preferences?.[languagePreference.name]);
   try {
-    const app = { ...services, notebook: await openNotebook(services) };
+    const app = { ...services, notebook: await openSharedNotebook(services) };
     // On a full disk the flag cannot be put right, but the notebook must still open.
     await reconcileApiKey(app).catch(() => undefined);
     return { status: 'open', app, store: createStore(app, preferences), isRestart };
@@ -29,19 +29,12 @@ async function open(services: Services, isRestart: boolean): Promise<Launch> {
   }
 }
 
-async function close(launch: Launch | undefined): Promise<void> {
-  if (launch?.status !== 'open') return;
-  await launch.app.notebook.close();
-}
-
 /** Opens the notebook and its store, at first and again on each restart. */
 export function useLaunch(services: Services): [Launch, Restart] {
   const [launch, setLaunch] = useState<Launch>({ status: 'opening' });
-  const current = useRef<Promise<Launch>>(undefined);
 
   useEffect(() => {
-    current.current ??= open(services, false);
-    void current.current.then(setLaunch);
+    void open(services, false).then(setLaunch);
   }, [services]);
 
   const store = launch.status === 'open' ? launch.store : null;
@@ -51,11 +44,10 @@ export function useLaunch(services: Services): [Launch, Restart] {
     async (change) => {
       setLaunch({ status: 'opening' });
       try {
-        await close(await current.current);
+        await closeSharedNotebook(services);
         await change?.(services);
       } finally {
-        current.current = open(services, true);
-        setLaunch(await current.current);
+        setLaunch(await open(services, true));
       }
     },
     [services],

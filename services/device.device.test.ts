@@ -1,3 +1,4 @@
+import '@/dev/native/file-system';
 import { keychain } from '@/dev/native/secure-store';
 import { nativeDatabases } from '@/dev/native/sqlite';
 
@@ -16,10 +17,7 @@ test('files are written, copied in, listed, measured and removed by relative pat
   await deviceFiles.copyIn(picked.uri, 'drafts/two.jpg');
 
   expect([...(await deviceFiles.read('drafts/two.jpg'))]).toEqual([4, 5]);
-  expect(await deviceFiles.list('drafts')).toEqual([
-    { name: 'a', isFolder: true },
-    { name: 'two.jpg', isFolder: false },
-  ]);
+  expect(await deviceFiles.list('drafts')).toEqual(['a', 'two.jpg']);
   expect(await deviceFiles.size('drafts')).toBe(5);
   expect(new File(await deviceFiles.uri('drafts/two.jpg')).exists).toBe(true);
 

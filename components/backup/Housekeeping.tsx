@@ -13,7 +13,7 @@ export function Housekeeping() {
   const app = useApp();
   useEffect(() => {
     const timer = setTimeout(() => sweepLeftovers(app).catch(ignore), AFTER_LAUNCH_MS);
-    // Listing every image would stall a pen stroke, so it waits until the learner leaves.
+    // Checking every image's name would stall a pen stroke, so it waits until the learner leaves.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') sweepImages(app).catch(ignore);
     });

@@ -1,6 +1,6 @@
 import type { FileStore } from '@/services/files/file-store';
 
-import { entriesOf, isWithin } from './flat-paths';
+import { isWithin, namesIn } from './flat-paths';
 import { getFile, pathsUnder, putFile, removeFiles, totalSize } from './indexed-files';
 
 /** Each object URL holds its file in memory, so only the latest are kept. */
@@ -42,7 +42,7 @@ export const browserFiles: FileStore = {
     await removeFiles(path);
     forgetUrls(path);
   },
-  list: async (folder) => entriesOf(folder, await pathsUnder(folder)),
+  list: async (folder) => namesIn(folder, await pathsUnder(folder)),
   size: totalSize,
   uri(path) {
     const known = urls.get(path);

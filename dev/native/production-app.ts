@@ -1,5 +1,5 @@
+import { writeOutsideFile } from './file-system';
 import { resetNotifications } from './notifications';
-import { writeOutsideFile } from './outside-files';
 import { keychain } from './secure-store';
 import { shareIntent } from './share-intent';
 import { nativeDatabases } from './sqlite';
@@ -11,6 +11,8 @@ import { createElement, type ComponentType } from 'react';
 import { AppRegistry, AppState, DeviceEventEmitter } from 'react-native';
 
 import { setPictureDisk } from '@/dev/photos/native-pictures';
+import { deviceDatabases } from '@/services/database/device-databases';
+import { closeSharedNotebook } from '@/services/notebook/shared-notebook';
 
 /* index.ts and the device's own services, with stand-ins only for the native modules. */
 
@@ -33,6 +35,7 @@ export const moveAppTo = (state: 'active' | 'background') =>
 export async function installAfresh(): Promise<void> {
   resetNotifications();
   Object.assign(shareIntent, { held: null, link: null });
+  await closeSharedNotebook({ databases: deviceDatabases });
   nativeDatabases.stored.clear();
   keychain.clear();
   Paths.document.list().forEach((entry) => entry.delete());

@@ -1,7 +1,7 @@
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { installNativeModule } from './install';
-import { writeOutsideFile } from './outside-files';
+import { writeOutsideFile } from './file-system';
 
 interface Item {
   mimeType: string;

@@ -6,10 +6,15 @@ import { installNativeModule } from './install';
 /** What expo-sqlite has on disk, by path. */
 export const nativeDatabases = createMemoryDatabases();
 
+const openPaths = new Set<string>();
+
 class NativeDatabase {
   connection!: Connection;
   constructor(readonly path: string) {}
   async initAsync() {
+    // On Android the second handle works only until the first is garbage collected.
+    if (openPaths.has(this.path)) throw new Error(`'${this.path}' is open already`);
+    openPaths.add(this.path);
     this.connection = await nativeDatabases.open(this.path);
   }
   execAsync(script: string) {
@@ -19,6 +24,7 @@ class NativeDatabase {
     statement.source = source;
   }
   closeAsync() {
+    openPaths.delete(this.path);
     return this.connection.close();
   }
 }

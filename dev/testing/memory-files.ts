@@ -1,4 +1,4 @@
-import { entriesOf, isWithin } from '@/dev/files/flat-paths';
+import { isWithin, namesIn } from '@/dev/files/flat-paths';
 import type { FileStore } from '@/services/files/file-store';
 
 export interface MemoryFiles extends FileStore {
@@ -31,7 +31,7 @@ export function createMemoryFiles(): MemoryFiles {
     async remove(path) {
       if (!contents.delete(path)) for (const [file] of under(path)) contents.delete(file);
     },
-    list: async (folder) => entriesOf(folder, [...contents.keys()]),
+    list: async (folder) => namesIn(folder, [...contents.keys()]),
     async size(path) {
       const file = contents.get(path);
       if (file) return file.length;

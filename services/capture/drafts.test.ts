@@ -24,5 +24,5 @@ test('interrupted captures come back as typed, newest first, and leftovers are r
 
   expect(found).toEqual([kept('new', 2), kept('old', 1)]);
   const folders = await app.files.list('drafts/captures');
-  expect(folders.map(({ name }) => name).sort()).toEqual(['new', 'old', 'open']);
+  expect(folders.sort()).toEqual(['new', 'old', 'open']);
 });

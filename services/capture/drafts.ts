@@ -67,7 +67,7 @@ async function readCapture({ files }: Disk, id: string): Promise<KeptCapture | n
 export async function interruptedCaptures(app: Disk): Promise<KeptCapture[]> {
   await inOrder.waitForUnlock();
   const found: KeptCapture[] = [];
-  for (const { name: id } of await app.files.list(CAPTURES)) {
+  for (const id of await app.files.list(CAPTURES)) {
     if (onScreen.has(id)) continue;
     const kept = await readCapture(app, id);
     if (kept) found.push(kept);

@@ -1,32 +1,30 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from './file-store';
 
-const fileAt = (path: string) => new File(Paths.document, path);
-
-/** A `File` does not exist where a folder is, and the reverse. */
-const whateverIsAt = (path: string) =>
-  [fileAt(path), new Directory(Paths.document, path)].find((entry) => entry.exists);
+const uri = (path: string) => Paths.join(Paths.document, path);
 
 function fileInItsFolder(path: string): File {
-  const file = fileAt(path);
+  const file = new File(uri(path));
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
 
+/**
+ * `Directory` lists, measures and deletes on the JavaScript thread, which for a folder of 30,000
+ * images would freeze the screen. The library's older functions do it in the background.
+ */
 export const deviceFiles: FileStore = {
+  uri,
   write: async (path, bytes) => fileInItsFolder(path).write(bytes),
-  read: async (path) => fileAt(path).bytes(),
-  copyIn: async (uri, path) => new File(uri).copy(fileInItsFolder(path), { overwrite: true }),
-  remove: async (path) => whateverIsAt(path)?.delete(),
-  async list(path) {
-    const folder = whateverIsAt(path);
-    if (!(folder instanceof Directory)) return [];
-    return folder
-      .list()
-      .map((entry) => ({ name: entry.name, isFolder: entry instanceof Directory }));
+  read: async (path) => new File(uri(path)).bytes(),
+  copyIn: async (source, path) => new File(source).copy(fileInItsFolder(path), { overwrite: true }),
+  remove: (path) => deleteAsync(uri(path), { idempotent: true }),
+  list: async (path) => (new Directory(uri(path)).exists ? readDirectoryAsync(uri(path)) : []),
+  async size(path) {
+    const info = await getInfoAsync(uri(path));
+    return info.exists ? info.size : null;
   },
-  size: async (path) => whateverIsAt(path)?.size ?? null,
-  uri: (path) => Paths.join(Paths.document, path),
   freeSpace: async () => Paths.availableDiskSpace,
 };

@@ -1,8 +1,3 @@
-export interface FolderEntry {
-  name: string;
-  isFolder: boolean;
-}
-
 /** The app's own folder. Every path is relative to it, because iOS moves it on each update. */
 export interface FileStore {
   /** Creates the folders on the way, and replaces a file that is there. */
@@ -13,8 +8,8 @@ export interface FileStore {
   copyIn(sourceUri: string, path: string): Promise<void>;
   /** Removes a file, or a folder with all that it holds. One that is not there is no error. */
   remove(path: string): Promise<void>;
-  /** Empty when there is no such folder. */
-  list(folder: string): Promise<FolderEntry[]>;
+  /** The names in a folder. Empty when there is no such folder. */
+  list(folder: string): Promise<string[]>;
   /** The bytes in a file or under a folder, or null when there is neither. */
   size(path: string): Promise<number | null>;
   /** Where image views and native modules can load the file. It is never stored. */

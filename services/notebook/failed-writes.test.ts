@@ -80,7 +80,11 @@ async function attempt(action, step, fault) {
 
 function expectNoLeftovers({ databases, files, notebook }, { images }) {
   expect([...databases.stored.keys()]).toEqual([databaseName(notebook.generation)]);
-  expect([...files.contents.keys()].filter((path) => !path.includes('/current/')).sort()).toEqual(
+  const markers = [
+    `notebooks/current/${notebook.generation}`,
+    `notebooks/${notebook.generation}.made`,
+  ];
+  expect([...files.contents.keys()].filter((path) => !markers.includes(path)).sort()).toEqual(
     Object.keys(images).map(notebook.imagePath).sort(),
   );
 }

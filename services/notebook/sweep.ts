@@ -35,7 +35,7 @@ export async function sweepImages(app: AppContext): Promise<void> {
   const { file, thumbnail, original } = photos;
   const rows = await notebook.read((db) => db.select({ file, thumbnail, original }).from(photos));
   const named = new Set(rows.flatMap(photoFiles));
-  const unnamed = stored.map(({ name }) => name).filter((name) => !named.has(name));
+  const unnamed = stored.filter((name) => !named.has(name));
 
   const suspects = new Set(last.unnamed);
   await removeImages(

@@ -1,6 +1,7 @@
 import { backupOf, contentsOf, restoreInto, whileClosed } from '@/dev/backup/journeys';
 import { addQuestion, createTestApp, mark } from '@/dev/testing/test-app';
 
+import { currentGeneration, newGeneration, switchTo } from './generations';
 import { openNotebook } from './notebook';
 import { setNotebookAside, shareDatabase } from './recovery';
 import { sweepImages, sweepLeftovers } from './sweep';
@@ -51,14 +52,41 @@ describe('the sweep', () => {
     await swept;
     expect(await contentsOf(app)).toEqual(before);
   });
+});
 
-  test('keeps a notebook whose pointer was lost', async () => {
+describe('a lost pointer', () => {
+  const losePointer = () => whileClosed(app, () => app.files.remove('notebooks/current'));
+
+  test.each([
+    ['photos', {}],
+    ['text alone', { photo: null, text: 'Solve.' }],
+  ])('still opens a restored notebook of %s', async (_kind, question) => {
+    const source = await createTestApp();
+    await addQuestion(source, question);
+    await restoreInto(app, await backupOf(source));
+    const before = await contentsOf(app);
+
+    await losePointer();
+    await sweepOnNextDay();
+    await sweepOnNextDay();
+    expect(await contentsOf(app)).toEqual(before);
+    expect(databases()).toEqual(['notebook-2.db']);
+  });
+
+  test('costs nothing when the next restore is cut short either', async () => {
     await restoreInto(app, await backupOf(app));
-    await whileClosed(app, () => app.files.remove('notebooks/current'));
+    const before = await contentsOf(app);
+    await losePointer();
+
+    const next = await newGeneration(app.files);
+    expect(await currentGeneration(app.files)).toBe(2);
+    const write = (path, bytes) =>
+      path.endsWith(`current/${next}`) ? Promise.reject(new Error()) : app.files.write(path, bytes);
+    await expect(
+      whileClosed(app, () => switchTo({ ...app.files, write }, next, [2])),
+    ).rejects.toThrow();
     await sweepOnNextDay();
-    await sweepOnNextDay();
-    expect(databases()).toContain('notebook-2.db');
-    expect(await app.files.list('notebooks/2')).toHaveLength(3);
+    expect(await contentsOf(app)).toEqual(before);
   });
 });
 
@@ -111,7 +139,7 @@ describe('a wipe', () => {
     await whileClosed(app, () => wipe(app));
     expect(await contentsOf(app)).toEqual(await contentsOf(await createTestApp()));
     expect(databases()).toEqual(['notebook-3.db']);
-    expect([...app.files.contents.keys()]).toEqual(['notebooks/current/3']);
+    expect([...app.files.contents.keys()]).toEqual(['notebooks/3.made', 'notebooks/current/3']);
     expect(await app.secrets.readApiKey()).toBeNull();
     expect(await app.preferences.readAll()).toEqual({});
     for (const spy of cleared) expect(spy).toHaveBeenCalled();
