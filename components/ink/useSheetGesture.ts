@@ -2,10 +2,13 @@ import { useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
 
-import { TouchArbiter, type TouchSurface } from '@/lib/ink/touch-arbiter';
+import { TouchArbiter, type TouchPlatform, type TouchSurface } from '@/lib/ink/touch-arbiter';
 
-/** Android samples the oldest contact for pressure, and iOS an arbitrary one. */
-const STYLUS_CAN_HIDE = Platform.OS === 'android' || Platform.OS === 'ios';
+const PLATFORM = Platform.select<TouchPlatform>({
+  ios: 'ios',
+  android: 'android',
+  default: 'browser',
+});
 
 /**
  * Pan is the only gesture that reports pressure. Its own position averages all contacts, so
@@ -32,7 +35,7 @@ const gestureFor = (arbiter: TouchArbiter) =>
 
 /** One gesture covers both windows, so a palm on one and a stylus on the other are seen together. */
 export function useSheetGesture(surface: TouchSurface) {
-  const [arbiter] = useState(() => new TouchArbiter(surface, STYLUS_CAN_HIDE));
+  const [arbiter] = useState(() => new TouchArbiter(surface, PLATFORM));
   const [gesture] = useState(() => gestureFor(arbiter));
   useLayoutEffect(() => arbiter.actOn(surface), [arbiter, surface]);
   return gesture;

@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/geometry/shapes';
+import { distance, type Point } from '@/lib/geometry/shapes';
 
 import { gripOf, moveContact, newContact, steerBetween, type Contact } from './contact';
 import type { Nib } from './nib';
@@ -19,12 +19,21 @@ export interface TouchSurface {
   release(): void;
 }
 
+/**
+ * What gesture-handler tells of a stylus beside a hand. A browser gives pressure with exactly the
+ * stylus's moves. Android gives that of the lowest id if it is a stylus, and else repeats the last.
+ * iOS passes on only touches of the kind that landed first, and its pressure may be another's.
+ */
+export type TouchPlatform = 'browser' | 'android' | 'ios';
+
 /** In screen points: what a resting hand may wobble. */
 const SLOP = 10;
 /** The fingers of a pinch land within this of each other. */
 const TOGETHER_MS = 200;
 /** A finger that stays on one spot for longer was resting, not making a dot. */
 const REST_MS = 500;
+/** The next stroke of a formula begins this soon and this near, in screen points. */
+const NEXT_STROKE = { ms: 800, distance: 80 };
 
 /**
  * Decides which contact writes, which steer and which are a palm. Gesture-handler reports one
@@ -35,17 +44,12 @@ export class TouchArbiter {
   private newest: Contact | undefined;
   private writer: { contact: Contact; nib: Nib; isStylus: boolean } | undefined;
   private isSteering = false;
-  private typeWasStylus = false;
+  private stylusLeft: { at: Point; time: number } | undefined;
   private pressure: number | undefined;
-  private pressureChanged = false;
 
-  /**
-   * With `stylusCanHide`, as on iOS and Android, pressure may be absent while a stylus writes
-   * beside a palm, and lingers after it lifts. Without, it comes with exactly the stylus's moves.
-   */
   constructor(
     private surface: TouchSurface,
-    private readonly stylusCanHide: boolean,
+    private readonly platform: TouchPlatform,
   ) {}
 
   actOn(surface: TouchSurface): void {
@@ -53,29 +57,28 @@ export class TouchArbiter {
   }
 
   reportPressure(pressure: number | undefined): void {
-    this.pressureChanged ||= pressure !== undefined && pressure !== this.pressure;
+    const isFresh = pressure !== undefined && pressure !== this.pressure;
     this.pressure = pressure;
+    if (this.platform !== 'android' || !isFresh) return;
+    this.noticeStylus(this.contacts.get(Math.min(...this.contacts.keys())));
   }
 
   down({ id, x, y }: Touch, typeIsStylus: boolean, time: number): void {
     const others = [...this.contacts.values()];
     const isAlone = others.length === 0;
     const isLate = !isAlone && others.every(({ landedAt }) => time - landedAt >= TOGETHER_MS);
-    // A later contact inherits the gesture's type, so only a change says anything about it.
-    const isStylus = typeIsStylus && (isAlone || !this.typeWasStylus);
     const contact = newContact({ x, y }, time, isLate);
+    const isStylus = isAlone && this.landsAsStylus(contact, typeIsStylus);
     this.contacts.set(id, contact);
     this.newest = contact;
-    this.typeWasStylus = typeIsStylus;
-    this.pressureChanged = false;
     this.stopSteering();
 
     const { writer } = this;
+    const isUnderWay = writer && (isLate || writer.contact.isLate) && writer.contact.drift > SLOP;
     if (writer?.isStylus) contact.role = 'palm';
-    else if (isStylus) this.write(contact, true);
-    else if (writer && isLate && writer.contact.drift > SLOP) contact.role = 'idle';
+    else if (isUnderWay) contact.role = 'idle';
     else if (writer) this.endStroke('abandon');
-    else if (isAlone && this.surface.fingerWrites()) this.write(contact, false);
+    else if (isStylus || (isAlone && this.surface.fingerWrites())) this.write(contact, isStylus);
 
     for (const other of others) {
       if (other !== this.writer?.contact) Object.assign(other, { anchor: other.at, drift: 0 });
@@ -91,7 +94,7 @@ export class TouchArbiter {
       if (!contact) continue;
       moveContact(contact, { x, y });
       if (contact === this.writer?.contact) this.extendStroke(contact.at);
-      if (this.provesStylus(contact)) this.write(contact, true);
+      if (this.platform === 'browser' && this.pressure !== undefined) this.noticeStylus(contact);
     }
     if (this.newest && this.movesLikeWriting(this.newest)) this.write(this.newest, false);
 
@@ -107,6 +110,7 @@ export class TouchArbiter {
     this.contacts.delete(id);
     if (contact === this.newest) this.newest = undefined;
     if (contact && contact === this.writer?.contact) {
+      if (this.writer.isStylus) this.stylusLeft = { at: contact.at, time };
       const rested = contact.drift <= SLOP && time - contact.landedAt > REST_MS;
       this.endStroke(rested && !this.writer.isStylus ? 'abandon' : 'lift');
     }
@@ -121,10 +125,16 @@ export class TouchArbiter {
     this.stopSteering();
   }
 
-  private provesStylus(contact: Contact): boolean {
-    if (this.writer?.isStylus || contact.role === 'palm') return false;
-    if (!this.stylusCanHide) return this.pressure !== undefined;
-    return this.pressureChanged && contact === this.newest;
+  /** While a hand rests unseen, Android repeats the last gesture's type, and iOS may give the hand's. */
+  private landsAsStylus({ at, landedAt }: Contact, typeIsStylus: boolean): boolean {
+    if (this.platform !== 'ios') return this.pressure !== undefined;
+    if (typeIsStylus || !this.stylusLeft) return typeIsStylus;
+    const isSoon = landedAt - this.stylusLeft.time < NEXT_STROKE.ms;
+    return isSoon && distance(at, this.stylusLeft.at) < NEXT_STROKE.distance;
+  }
+
+  private noticeStylus(contact: Contact | undefined): void {
+    if (contact && contact.role !== 'palm' && !this.writer?.isStylus) this.write(contact, true);
   }
 
   /** A contact that travels while the hand beside it rests is writing. */
@@ -134,7 +144,7 @@ export class TouchArbiter {
     const othersRest = [...this.contacts.values()].every(
       (other) => other === contact || other.drift < contact.drift / 3,
     );
-    return othersRest && (this.stylusCanHide || this.surface.fingerWrites());
+    return othersRest && (this.platform === 'android' || this.surface.fingerWrites());
   }
 
   private write(contact: Contact, isStylus: boolean): void {
