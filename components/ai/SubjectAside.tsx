@@ -13,6 +13,8 @@ import type { Stroke } from '@/lib/ink/stroke';
 import { drawWorking } from '@/services/ink/draw-working';
 import type { Question } from '@/services/questions/read-question';
 
+const LEAST_WINDOW_HEIGHT = 500;
+
 interface Props {
   question: Question;
   request: AiRequest;
@@ -24,8 +26,8 @@ export function SubjectAside({ question, request, isBeside }: Props) {
   const { height } = useWindowSize();
   const { photo, text, title } = question;
   const maxHeight = height * (isBeside ? 0.8 : 0.24);
-  // New problems stand alone, and need the room more.
-  if (request.kind === 'similar' && !isBeside) return null;
+  // New problems stand alone, and in a low window any answer needs the room more.
+  if (!isBeside && (request.kind === 'similar' || height < LEAST_WINDOW_HEIGHT)) return null;
 
   if (request.kind === 'check') {
     return <Working question={question} strokes={request.strokes} maxHeight={maxHeight} />;

@@ -42,15 +42,19 @@ export function PastSheet({ question, strokes, onCheck }: Props) {
     () => usedQuestionHeight(faceHeight, strokes),
     [faceHeight, strokes],
   );
-  const frames = useMemo(() => arrangeSession(area, questionHeight), [area, questionHeight]);
+  const frames = useMemo(
+    () => arrangeSession(area, questionHeight, strokes),
+    [area, questionHeight, strokes],
+  );
   const pages = usePageWindows({ ink, frames, questionHeight, paperGrows: false });
-  const { zoom } = pages.paper.window.viewport;
+  const working = frames.paper.height > 0 ? pages.paper : pages.question;
+  const { zoom } = working.window.viewport;
 
   return (
     <>
       <View style={styles.sheet} onLayout={onLayout}>
-        {measured && (
-          <InkSheet ink={ink} pages={pages} mode={isPlaying ? 'replay' : 'read'}>
+        {measured && strokes.length > 0 && (
+          <InkSheet ink={ink} pages={pages}>
             <QuestionFace question={question} onMeasure={onMeasure} />
           </InkSheet>
         )}
@@ -69,13 +73,13 @@ export function PastSheet({ question, strokes, onCheck }: Props) {
             icon="zoomOut"
             label={t('history.zoomOut')}
             disabled={zoom <= 1}
-            onPress={() => pages.paper.zoomBy(1 / ZOOM_STEP)}
+            onPress={() => working.zoomBy(1 / ZOOM_STEP)}
           />
           <ToolButton
             icon="zoomIn"
             label={t('history.zoomIn')}
             disabled={zoom >= MAX_ZOOM}
-            onPress={() => pages.paper.zoomBy(ZOOM_STEP)}
+            onPress={() => working.zoomBy(ZOOM_STEP)}
           />
         </ToolGroup>
       </View>

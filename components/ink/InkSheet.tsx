@@ -7,8 +7,10 @@ import { nibAt } from '@/lib/ink/nib';
 import type { Page } from '@/lib/ink/sheet';
 import { windowAt } from '@/lib/ink/viewport';
 
+import { InkCanvases } from './InkCanvases';
 import { PageButtons } from './PageButtons';
 import { PageView } from './PageView';
+import { PastInk } from './PastInk';
 import type { PageControl } from './usePageWindows';
 import { useSheetGesture } from './useSheetGesture';
 import { useWritingTools } from './useWritingTools';
@@ -16,23 +18,25 @@ import { useWritingTools } from './useWritingTools';
 interface Props {
   ink: Ink;
   pages: Record<Page, PageControl>;
-  mode: 'write' | 'read' | 'replay';
+  isWritable?: boolean;
   /** What is printed on the question page. */
   children: ReactNode;
 }
 
 /** One sheet, seen through two windows that are placed within its parent. */
-export function InkSheet({ ink, pages, mode, children }: Props) {
+export function InkSheet({ ink, pages, isWritable = false, children }: Props) {
   const { tip, fingerWrites, stylusSeen } = useWritingTools();
   const [isMoving, setIsMoving] = useState(false);
-  const windows = [pages.question.window, pages.paper.window];
+  const windows = [pages.question.window, pages.paper.window].filter(
+    ({ frame }) => frame.height > 0,
+  );
 
   const gesture = useSheetGesture({
     fingerWrites: () => fingerWrites,
     stylusSeen,
     nibAt(point) {
       const window = windowAt(windows, point);
-      return window && mode === 'write' ? nibAt(point, window, ink, tip) : null;
+      return window && isWritable ? nibAt(point, window, ink, tip) : null;
     },
     steer(origin, steer) {
       const window = windowAt(windows, origin);
@@ -42,19 +46,29 @@ export function InkSheet({ ink, pages, mode, children }: Props) {
     release: () => setIsMoving(false),
   });
 
-  const shared = { ink, isMoving, isLive: mode !== 'read' };
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <PageView testID="ink-question" control={pages.question} {...shared}>
-            {children}
-          </PageView>
-          <PageView testID="ink-paper" control={pages.paper} {...shared} />
+          {windows.map((window) => (
+            <PageView
+              key={window.page}
+              control={pages[window.page]}
+              showsEdges={isWritable}
+              print={children}
+            >
+              {isWritable ? (
+                <InkCanvases ink={ink} window={window} isMoving={isMoving} />
+              ) : (
+                <PastInk ink={ink} window={window} />
+              )}
+            </PageView>
+          ))}
         </View>
       </GestureDetector>
-      <PageButtons ink={ink} control={pages.question} />
-      <PageButtons ink={ink} control={pages.paper} />
+      {windows.map(({ page }) => (
+        <PageButtons key={page} ink={ink} control={pages[page]} />
+      ))}
     </>
   );
 }

@@ -1,42 +1,30 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import type { Rect, Size } from '@/lib/geometry/shapes';
-import type { Ink } from '@/lib/ink/ink';
+import type { Rect } from '@/lib/geometry/shapes';
 import { PAGE_WIDTH, RULE_SPACING } from '@/lib/ink/sheet';
 import { scaleOf, visibleBounds, type PageWindow } from '@/lib/ink/viewport';
 
-import { LiveInk } from './LiveInk';
-import { SettledInk } from './SettledInk';
 import type { PageControl } from './usePageWindows';
 
 export const placedAt = ({ x, y, width, height }: Rect) =>
   ({ position: 'absolute', left: x, top: y, width, height }) as const;
 
-/** A canvas is rebuilt when it changes size, so it keeps its tallest and the window clips it. */
-function useCanvasSize({ width, height }: Size): Size {
-  const [size, setSize] = useState({ width, height });
-  if (size.width !== width || size.height < height) setSize({ width, height });
-  return size;
-}
-
 interface Props {
-  ink: Ink;
   control: PageControl;
-  isMoving: boolean;
-  /** A stroke may be under way. */
-  isLive: boolean;
-  testID?: string;
+  /** Shades what lies beside the page, to show that it takes no ink. */
+  showsEdges: boolean;
   /** What is printed on the page, in sheet units. */
-  children?: ReactNode;
+  print?: ReactNode;
+  /** The ink, in screen points. */
+  children: ReactNode;
 }
 
 /** One window on the sheet. */
-export function PageView({ ink, control, isMoving, isLive, testID, children }: Props) {
+export function PageView({ control, showsEdges, print, children }: Props) {
   const { window } = control;
-  const { frame, viewport } = window;
-  const canvasSize = useCanvasSize(frame);
+  const { page, frame, viewport } = window;
   const scale = scaleOf(frame, viewport.zoom);
   const transform = [{ scale }, { translateX: -viewport.x }, { translateY: -viewport.y }];
   const mouse = {
@@ -44,13 +32,19 @@ export function PageView({ ink, control, isMoving, isLive, testID, children }: P
   };
 
   return (
-    <View testID={testID} style={[styles.window, placedAt(frame)]} {...mouse}>
-      <View style={[styles.layers, canvasSize]}>
+    <View
+      testID={`ink-${page}`}
+      style={[styles.window, showsEdges && styles.shaded, placedAt(frame)]}
+      {...mouse}
+    >
+      <View style={styles.layers}>
         <View style={[styles.page, { left: -viewport.x * scale, width: PAGE_WIDTH * scale }]} />
-        {window.page === 'paper' && <Rules window={window} />}
-        <View style={[styles.print, { transform }]}>{children}</View>
-        <SettledInk ink={ink} window={window} isMoving={isMoving} isLive={isLive} />
-        {isLive && <LiveInk ink={ink} window={window} />}
+        {page === 'paper' ? (
+          <Rules window={window} />
+        ) : (
+          <View style={[styles.print, { transform }]}>{print}</View>
+        )}
+        {children}
         <ScrollThumb control={control} />
       </View>
     </View>
@@ -78,8 +72,9 @@ function ScrollThumb({ control: { window, pageHeight } }: { control: PageControl
 }
 
 const styles = StyleSheet.create({
-  window: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.paperRule },
-  layers: { pointerEvents: 'none' },
+  window: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.paper },
+  shaded: { backgroundColor: colors.paperRule },
+  layers: { flex: 1, pointerEvents: 'none' },
   page: { position: 'absolute', height: '100%', backgroundColor: colors.paper },
   print: { position: 'absolute', width: PAGE_WIDTH, height: '100%', transformOrigin: 'left top' },
   rule: { position: 'absolute', width: '100%', height: 1, backgroundColor: colors.paperRule },

@@ -4,17 +4,15 @@ import { PixelRatio, StyleSheet } from 'react-native';
 
 import type { Ink } from '@/lib/ink/ink';
 import type { PageWindow } from '@/lib/ink/viewport';
-import { blankPicture, PagePicture } from '@/services/ink/page-picture';
+import { PagePicture } from '@/services/ink/page-picture';
 
 interface Props {
   ink: Ink;
   window: PageWindow;
   isMoving: boolean;
-  /** Sets the canvas up before there is ink, so that the first stroke does not wait for it. */
-  isLive: boolean;
 }
 
-export function SettledInk({ ink, window, isMoving, isLive }: Props) {
+export function SettledInk({ ink, window, isMoving }: Props) {
   const [source] = useState(() => new PagePicture());
   const picture = useSyncExternalStore(source.changed.listen, () => source.current);
   const { page } = window;
@@ -24,6 +22,5 @@ export function SettledInk({ ink, window, isMoving, isLive }: Props) {
   useEffect(() => source.freeOlderThan(picture), [source, picture]);
   useEffect(() => () => source.freeAll(), [source]);
 
-  if (!picture && !isLive) return null;
-  return <SkiaPictureView picture={picture ?? blankPicture()} style={StyleSheet.absoluteFill} />;
+  return <SkiaPictureView picture={picture} style={StyleSheet.absoluteFill} />;
 }

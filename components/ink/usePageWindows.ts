@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Rect } from '@/lib/geometry/shapes';
 import { inkSpan } from '@/lib/ink/bounds';
 import type { Ink } from '@/lib/ink/ink';
-import { PAGE_MARGIN, RULE_SPACING, strokesOn, type Page } from '@/lib/ink/sheet';
+import { LAST_LINES, PAGE_MARGIN, RULE_SPACING, strokesOn, type Page } from '@/lib/ink/sheet';
 import {
   openingViewport,
   scaleOf,
@@ -69,7 +69,7 @@ function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Options): P
   return {
     window,
     pageHeight,
-    hasMoreBelow: () => endWith(grows ? 3 * RULE_SPACING : 0) > visibleBounds(window).bottom + 1,
+    hasMoreBelow: () => endWith(grows ? LAST_LINES : 0) > visibleBounds(window).bottom + 1,
     steer,
     scrollBy: (x, y) => steer({ from: { x, y }, to: { x: 0, y: 0 }, spread: 1 }),
     zoomBy: (spread) => steer({ from: frame, to: frame, spread }),

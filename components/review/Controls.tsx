@@ -29,7 +29,7 @@ interface Props extends ReviewProps {
 
 export function Controls({ attempt, room, queue, actions, showsAnswer, ...props }: Props) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowSize();
+  const { fontScale, isPhone } = useWindowSize();
   const { question, ink } = attempt;
   const isEmpty = useInkFact(ink, 'isEmpty');
   const isFull = useInkFact(ink, 'isFull');
@@ -37,6 +37,8 @@ export function Controls({ attempt, room, queue, actions, showsAnswer, ...props 
   const isOneRow = width >= ROOM_FOR.oneRow;
   const leadsWithAnswer = question.category === 'memorise' && !showsAnswer;
   const last = queue.marked.at(-1);
+  // A phone needs the room, so there it shrinks to its undo once the learner has moved on.
+  const isLastFolded = last !== undefined && isPhone && (showsAnswer || !isEmpty);
   const skip = {
     variant: 'secondary',
     icon: 'skip',
@@ -49,7 +51,7 @@ export function Controls({ attempt, room, queue, actions, showsAnswer, ...props 
   return (
     <View style={styles.stack}>
       {isFull && <Banner tone="error" icon="warning" message={t('ink.full')} />}
-      {last && (
+      {last && !isLastFolded && (
         <LastResult
           marked={last}
           actions={actions}
@@ -58,6 +60,14 @@ export function Controls({ attempt, room, queue, actions, showsAnswer, ...props 
       )}
       <View style={isOneRow ? styles.row : styles.stack}>
         <View style={styles.row}>
+          {isLastFolded && (
+            <IconButton
+              variant="secondary"
+              icon="restore"
+              label={t('review.undoResult')}
+              onPress={actions.undo}
+            />
+          )}
           <Button
             pill
             variant={leadsWithAnswer ? 'primary' : 'secondary'}
@@ -71,7 +81,11 @@ export function Controls({ attempt, room, queue, actions, showsAnswer, ...props 
             disabled={isEmpty}
             onPress={props.onCheck}
           />
-          {width >= ROOM_FOR.skipLabel ? <Button pill {...skip} /> : <IconButton {...skip} />}
+          {width >= ROOM_FOR.skipLabel && !isLastFolded ? (
+            <Button pill {...skip} />
+          ) : (
+            <IconButton {...skip} />
+          )}
         </View>
         <ResultButtons box={question.box} disabled={props.isResting} onResult={props.onResult} />
       </View>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { InkSheet } from '@/components/ink/InkSheet';
@@ -9,7 +9,8 @@ import { useWritingTools } from '@/components/ink/useWritingTools';
 import { colors, radius } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { Size } from '@/lib/geometry/shapes';
-import { usedQuestionHeight } from '@/lib/ink/sheet';
+import { inkSpan } from '@/lib/ink/bounds';
+import { strokesOn, usedQuestionHeight } from '@/lib/ink/sheet';
 import { arrangeReview } from '@/lib/review/arrange';
 import type { Question } from '@/services/questions/read-question';
 import type { Attempt } from '@/services/review/attempt';
@@ -36,35 +37,50 @@ export function Desk({ area, attempt: { question, ink }, upNext, answer, childre
   const answerHeight = answer ? (answerSize?.height ?? USUAL_HEIGHTS.answer) : 0;
   const showsAnswer = answerHeight > 0;
 
-  // The answer leaves room for what has been written under the question.
-  const questionHeight = useMemo(
-    () => (showsAnswer ? usedQuestionHeight(faceHeight, ink.strokes) : faceHeight),
-    [showsAnswer, faceHeight, ink],
-  );
+  // The answer leaves room for what had been written when it was shown.
+  const { questionHeight, workingHeight } = useMemo(() => {
+    const strokes = showsAnswer ? ink.strokes : [];
+    return {
+      questionHeight: usedQuestionHeight(faceHeight, strokes),
+      workingHeight: inkSpan(strokesOn('paper', strokes)).bottom,
+    };
+  }, [showsAnswer, faceHeight, ink]);
   const frames = useMemo(
-    () => arrangeReview({ area, questionHeight, answerHeight, controlsHeight, leftHanded }),
-    [area, questionHeight, answerHeight, controlsHeight, leftHanded],
+    () =>
+      arrangeReview({
+        area,
+        questionHeight,
+        workingHeight,
+        answerHeight,
+        controlsHeight,
+        leftHanded,
+      }),
+    [area, questionHeight, workingHeight, answerHeight, controlsHeight, leftHanded],
   );
+  // The next question is laid out only once this one is on screen.
+  const prepared = useDeferredValue(upNext ?? null, null);
+  const faces = prepared && prepared.id !== question.id ? [question, prepared] : [question];
   const pages = usePageWindows({ ink, frames, questionHeight, paperGrows: true });
   const { x: left, width } = frames.controls;
 
   return (
     <>
-      <InkSheet ink={ink} pages={pages} mode="write">
-        {[question, upNext].map(
-          (face) =>
-            face && (
-              <QuestionFace
-                key={face.id}
-                question={face}
-                isHidden={face !== question}
-                onMeasure={onMeasure}
-              />
-            ),
-        )}
+      <InkSheet isWritable ink={ink} pages={pages}>
+        {faces.map((face) => (
+          <QuestionFace
+            key={face.id}
+            question={face}
+            isHidden={face !== question}
+            onMeasure={onMeasure}
+          />
+        ))}
       </InkSheet>
       {answer && (
-        <ScrollView tabIndex={0} style={[styles.answer, placedAt(frames.answer)]}>
+        <ScrollView
+          persistentScrollbar
+          tabIndex={0}
+          style={[styles.answer, placedAt(frames.answer)]}
+        >
           <View onLayout={onAnswerLayout}>{answer}</View>
         </ScrollView>
       )}

@@ -27,8 +27,9 @@ export class Ink {
   readonly live = createSignal<Stroke | null>();
   /** A stroke was refused at the cap, and nothing has been removed since. */
   isFull = false;
+  /** In the order of writing. Each edit puts a new list here. */
+  placed: readonly PlacedStroke[];
 
-  private placed: readonly PlacedStroke[];
   private bytes: number;
   private nextPosition: number;
   private done: InkEdit[] = [];

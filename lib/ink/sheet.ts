@@ -17,6 +17,8 @@ export const NO_WORKING: Working = { strokes: [], questionText: null };
 export const PAGE_WIDTH = 1000;
 export const PAGE_MARGIN = 20;
 export const RULE_SPACING = 60;
+/** With less blank paper than this under the working, it is time to scroll. */
+export const LAST_LINES = 3 * RULE_SPACING;
 
 /**
  * Where each page begins on the sheet. They lie side by side and both run down from zero, so

@@ -32,3 +32,7 @@ export const inkPoint = (x: number, y: number, pressure: number): InkPoint => [
 export const strokeBytes = (stroke: Stroke): number => JSON.stringify(stroke).length + 1;
 
 export const isHighlight = (stroke: Stroke): boolean => stroke.color.length === 9;
+
+/** Sorts highlights under the pen, whichever came first. */
+export const byLayer = (a: Stroke, b: Stroke): number =>
+  Number(isHighlight(b)) - Number(isHighlight(a));

@@ -1,10 +1,13 @@
 import { clamp, type Rect, type Size } from '@/lib/geometry/shapes';
+import { LAST_LINES, strokesOn, type Page } from '@/lib/ink/sheet';
+import type { Stroke } from '@/lib/ink/stroke';
 import { scaleOf } from '@/lib/ink/viewport';
 
 export interface ReviewSpace {
   area: Size;
-  /** In sheet units. */
+  /** How far down each page is used, in sheet units. */
   questionHeight: number;
+  workingHeight: number;
   /** What the answer and the controls ask for, in screen points. A hidden answer asks for none. */
   answerHeight: number;
   controlsHeight: number;
@@ -14,10 +17,12 @@ export interface ReviewSpace {
 export type ReviewFrames = Record<'question' | 'answer' | 'paper' | 'controls', Rect>;
 
 const GAP = 8;
-const LEAST_QUESTION = 96;
+/** Of any window, for it to be of use. */
+const LEAST_HEIGHT = 96;
 const ROOM_FOR_TWO = 700;
 /** Of the whole area, so that the paper stays put when the controls grow. */
 const TOP_SHARE = 0.38;
+const ANSWER_SHARE = 0.45;
 
 const after = (height: number) => (height > 0 ? height + GAP : 0);
 const halfOf = ({ width }: Size) => Math.floor((width - GAP) / 2);
@@ -37,44 +42,61 @@ function sideBySide({ area, answerHeight, controlsHeight, ...space }: ReviewSpac
   };
 }
 
-function stacked({ area, questionHeight, answerHeight, controlsHeight }: ReviewSpace) {
-  const row = (y: number, height: number) => ({ x: 0, y, width: area.width, height });
-  const room = area.height - after(controlsHeight);
-  const answer = Math.round(Math.min(answerHeight, room * 0.3));
-  const most = area.height * TOP_SHARE - answer / 2;
-  const question = Math.ceil(clamp(questionHeight * scaleOf(area), LEAST_QUESTION, most));
-  const paperTop = after(question) + after(answer);
-  return {
-    question: row(0, question),
-    answer: row(after(question), answer),
-    paper: row(paperTop, room - paperTop),
-    controls: row(area.height - controlsHeight, controlsHeight),
-  };
+const rowOf = ({ width }: Size, y: number, height: number): Rect => ({ x: 0, y, width, height });
+
+const topHeight = (area: Size, questionHeight: number) =>
+  Math.ceil(clamp(questionHeight * scaleOf(area), LEAST_HEIGHT, area.height * TOP_SHARE));
+
+/** Question and answer within `room`: in two rows if they fit, else in two columns, else in turn. */
+function sharingTop({ area, answerHeight }: ReviewSpace, question: number, room: number) {
+  const wanted = Math.ceil(Math.min(answerHeight, area.height * ANSWER_SHARE));
+  const spare = room - after(question);
+  if (spare < Math.min(wanted, question) && area.width >= ROOM_FOR_TWO) {
+    const half = { ...rowOf(area, 0, clamp(wanted, question, room)), width: halfOf(area) };
+    return { question: half, answer: { ...half, x: area.width - half.width } };
+  }
+  if (room < 2 * LEAST_HEIGHT) return { question: rowOf(area, 0, 0), answer: rowOf(area, 0, room) };
+  const answer = Math.min(wanted, Math.max(spare, Math.floor(room / 2)));
+  const kept = Math.min(question, room - after(answer));
+  return { question: rowOf(area, 0, kept), answer: rowOf(area, after(kept), answer) };
 }
 
-/** The answer shares the question's row, which costs the paper little or nothing. */
-function stackedWithAnswerBeside(space: ReviewSpace): ReviewFrames {
-  const { area, answerHeight } = space;
-  const { question, paper, controls } = stacked({ ...space, answerHeight: 0 });
-  const width = halfOf(area);
-  const height = Math.ceil(clamp(answerHeight, question.height, area.height * TOP_SHARE));
-  const shift = height - question.height;
+/** The answer takes blank paper first and then the question's room, but never the working's. */
+function stacked(space: ReviewSpace): ReviewFrames {
+  const { area, answerHeight, controlsHeight } = space;
+  const room = area.height - after(controlsHeight);
+  const question = topHeight(area, space.questionHeight);
+  const working = Math.max(LEAST_HEIGHT, (space.workingHeight + LAST_LINES) * scaleOf(area));
+  const top =
+    answerHeight > 0
+      ? sharingTop(space, question, Math.max(question, Math.floor(room - after(working))))
+      : { question: rowOf(area, 0, question), answer: rowOf(area, question, 0) };
+  const paperTop = after(top.answer.y + top.answer.height);
   return {
-    question: { ...question, width, height },
-    answer: { x: area.width - width, y: 0, width, height },
-    paper: { ...paper, y: paper.y + shift, height: paper.height - shift },
-    controls,
+    ...top,
+    paper: rowOf(area, paperTop, room - paperTop),
+    controls: rowOf(area, area.height - controlsHeight, controlsHeight),
   };
 }
 
 /** Question, answer, paper and controls share the area, and none ever covers another. */
-export function arrangeReview(space: ReviewSpace): ReviewFrames {
-  const { area, answerHeight } = space;
-  if (area.width > area.height) return sideBySide(space);
-  const sharesRow = answerHeight > 0 && area.width >= ROOM_FOR_TWO;
-  return sharesRow ? stackedWithAnswerBeside(space) : stacked(space);
-}
+export const arrangeReview = (space: ReviewSpace): ReviewFrames =>
+  space.area.width > space.area.height ? sideBySide(space) : stacked(space);
 
-/** A past session: the question above the working. */
-export const arrangeSession = (area: Size, questionHeight: number): ReviewFrames =>
-  stacked({ area, questionHeight, answerHeight: 0, controlsHeight: 0, leftHanded: false });
+/** A past session. Blank paper is left out, and so is an unmarked question where room is short. */
+export function arrangeSession(
+  area: Size,
+  questionHeight: number,
+  strokes: readonly Stroke[],
+): Record<Page, Rect> {
+  const [whole, none] = [rowOf(area, 0, area.height), rowOf(area, 0, 0)];
+  const isBlank = (page: Page) => strokesOn(page, strokes).length === 0;
+  if (isBlank('paper')) return { question: whole, paper: none };
+  if (isBlank('question') && area.height < 4 * LEAST_HEIGHT)
+    return { question: none, paper: whole };
+  const top = topHeight(area, questionHeight);
+  return {
+    question: rowOf(area, 0, top),
+    paper: rowOf(area, after(top), area.height - after(top)),
+  };
+}

@@ -16,8 +16,7 @@ export const blankPicture = (): SkPicture => (blank ??= recordPicture());
 /** Keeps a picture of the finished ink in one window up to date. */
 export class PagePicture {
   readonly changed = createSignal();
-  /** Null until the window has shown some ink. */
-  current: SkPicture | null = null;
+  current = blankPicture();
 
   private tiles: InkTiles | undefined;
   private shown: { window: PageWindow; isMoving: boolean } | undefined;
@@ -41,8 +40,8 @@ export class PagePicture {
   }
 
   /** Old pictures hold old tiles, which the garbage collector cannot weigh. */
-  freeOlderThan(onScreen: SkPicture | null): void {
-    const count = onScreen ? Math.max(0, this.made.indexOf(onScreen)) : 0;
+  freeOlderThan(onScreen: SkPicture): void {
+    const count = Math.max(0, this.made.indexOf(onScreen));
     for (const picture of this.made.splice(0, count)) picture.dispose();
   }
 
@@ -54,7 +53,7 @@ export class PagePicture {
   private redraw(): void {
     const picture = this.shown && this.tiles?.picture(this.shown.window, this.shown.isMoving);
     if (picture) this.made.push(picture);
-    this.current = picture ?? (this.current && blankPicture());
+    this.current = picture ?? blankPicture();
     this.changed.send();
   }
 }

@@ -7,29 +7,22 @@ import {
 } from '@shopify/react-native-skia';
 
 import { outlineOf } from '@/lib/ink/outline';
-import { isHighlight, type Stroke } from '@/lib/ink/stroke';
+import { byLayer, type Stroke } from '@/lib/ink/stroke';
 
-/** Curves through the midpoints of the outline's sides, so that it stays smooth when zoomed. */
 function pathOf(stroke: Stroke): SkPath | null {
-  const outline = outlineOf(stroke);
-  const curves = outline.map(([x, y], index) => {
-    const [nextX, nextY] = outline[(index + 1) % outline.length] ?? [x, y];
-    return [PathVerb.Quad, x, y, (x + nextX) / 2, (y + nextY) / 2];
-  });
-  const start = curves.at(-1)?.slice(3);
+  const { start, curves } = outlineOf(stroke);
   if (!start) return null;
-  return Skia.Path.MakeFromCmds([[PathVerb.Move, ...start], ...curves, [PathVerb.Close]]);
+  const quads = curves.map((curve) => [PathVerb.Quad, ...curve]);
+  return Skia.Path.MakeFromCmds([[PathVerb.Move, ...start], ...quads, [PathVerb.Close]]);
 }
 
 /** Draws strokes in sheet units, and keeps their paths until it is told to let them go. */
 export class StrokePainter {
   private readonly paths = new Map<Stroke, SkPath | null>();
 
-  /** Highlights go under the pen, whichever came first. */
   paint(canvas: SkCanvas, strokes: readonly Stroke[]): void {
     const paint = Skia.Paint();
-    const penned = strokes.filter((stroke) => !isHighlight(stroke));
-    for (const stroke of [...strokes.filter(isHighlight), ...penned]) {
+    for (const stroke of [...strokes].sort(byLayer)) {
       const path = this.paths.get(stroke) ?? pathOf(stroke);
       this.paths.set(stroke, path);
       paint.setColor(Skia.Color(stroke.color));

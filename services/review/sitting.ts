@@ -52,8 +52,10 @@ export class Sitting {
     const queue = await loadReview(app);
     const sitting = new Sitting(app, events, queue);
     await sitting.show(queue);
-    await sitting.load(sitting.state.queue.waiting[1]);
-    sitting.update();
+    // The first question does not wait for the second.
+    sitting.turn
+      .runExclusive(() => sitting.loadAhead())
+      .then(() => sitting.update(), events.onError);
     return sitting;
   }
 
@@ -120,7 +122,7 @@ export class Sitting {
     await this.turn
       .runExclusive(async () => {
         await work(this.state);
-        await this.load(this.state.queue.waiting[1]);
+        await this.loadAhead();
       })
       .catch(this.events.onError);
     this.stepsUnderWay--;
@@ -133,6 +135,10 @@ export class Sitting {
     const canShow = id === undefined || this.attempts.has(id) || (await this.load(id));
     if (canShow) this.update(queue);
     else await this.show(withoutFirst(queue));
+  }
+
+  private loadAhead(): Promise<boolean> {
+    return this.load(this.state.queue.waiting[1]);
   }
 
   private async load(id: string | undefined): Promise<boolean> {
