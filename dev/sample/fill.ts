@@ -58,7 +58,9 @@ export async function fillWithSample(
       await insertAll(
         db,
         sessionInk,
-        history.sessions.filter(({ hasInk }) => hasInk),
+        history.sessions
+          .filter(({ hasInk }) => hasInk)
+          .map((ink) => ({ ...ink, questionText: null })),
       );
       await insertAll(db, studyDays, history.days);
     });
