@@ -6,6 +6,7 @@ import type { Page } from './page';
 import { findRows } from './rows';
 import { findStarts } from './starts';
 import { shareOf } from './statistics';
+import { looksLikeTitle } from './title';
 
 /** A question, a passage, or what runs over from the column before. */
 export interface Block extends Box {
@@ -99,5 +100,7 @@ export function* findBlocks(column: Box, page: Page): Generator<void, Block[]> {
   // Where much of the print is left out, the layout was not understood.
   const printed = rows.filter((row) => row.isPrinted && widthOf(row) > 10 * unit);
   const leftOut = shareOf(printed, (row) => !blocks.some((block) => isCentredIn(block, row)));
-  return leftOut > (printed.length > 12 ? 0.4 : 0.7) ? [] : pad(blocks, unit);
+  if (leftOut > (printed.length > 12 ? 0.4 : 0.7)) return [];
+  const belowTitle = blocks.findIndex((block) => !looksLikeTitle(block, { rows, sentences }, unit));
+  return pad(blocks, unit).slice(Math.max(0, belowTitle));
 }

@@ -56,6 +56,14 @@ describe('a whole page', () => {
     expect((topLeft.x - bottomLeft.x) / (bottomLeft.y - topLeft.y)).toBeCloseTo(0.065, 2);
   });
 
+  test('has no frame on its centred title', async () => {
+    const questions = [0, 1, 2].map((i) => question(100, 400 + i * 105, 5, { width: 560 }));
+    const title = [400, 160, 280, 120, 320, 200].map((width, i) =>
+      textLine(380 - width / 2, 200 + i * 26, width),
+    );
+    expectFrames(await suggest(drawPage(title.join('') + drawn(questions))), questions);
+  });
+
   test('keeps its frames under a red circle and leaves out blue working', async () => {
     const questions = [question(80, 150, 4), question(80, 420, 5), question(80, 700, 4)];
     const circle = penStroke('M60 425a24 24 0 1 0 0 -1', '#f33');
@@ -112,6 +120,15 @@ describe('nothing is suggested for', () => {
           .toBuffer(),
       ),
     ).toEqual(NOTHING);
+  });
+
+  test('an upside-down page that only its full stops give away', async () => {
+    const justified = Array.from({ length: 12 }, (_, i) => 196 + 21 * (i + Math.floor(i / 4)))
+      .map((y) => textLine(100, y, 448) + penStroke(`M548 ${y - 1}h2`, '#222'))
+      .join('');
+    expect((await suggest(drawPage(justified))).frames).toHaveLength(3);
+    const turned = drawPage(`<g transform="rotate(180 400 550)">${justified}</g>`);
+    expect(await suggest(turned)).toEqual(NOTHING);
   });
 
   test('noise', () => {

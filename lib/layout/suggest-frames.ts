@@ -6,7 +6,8 @@ import { findColumns } from './columns';
 import { readPage } from './page';
 import { quadInPhoto } from './perspective';
 import { isCutThrough, withoutSlivers } from './slivers';
-import { isOneQuestion, looksLikeText, looksUpsideDown } from './verdict';
+import { looksUpsideDown } from './upside-down';
+import { isOneQuestion, looksLikeText } from './verdict';
 
 /** The longest side of the bitmap to analyse. A whole page's print is about 9 pixels tall in it. */
 export const ANALYSIS_SIDE = 1100;

@@ -1,38 +1,21 @@
 import type { Block } from './blocks';
-import { boxAround, heightOf, isCentredIn, widthOf, type Box } from './box';
+import { boxAround, heightOf, isCentredIn, widthOf } from './box';
 import { isLettering } from './marks';
 import type { Page } from './page';
 import { quantile, shareOf } from './statistics';
 
 /** False for a picture of something else, where few marks form lines, and for a sideways page. */
-export function looksLikeText({ marks, sentences, outline, unit }: Page): boolean {
+export function looksLikeText({ marks, sentences, outline, unit, wobble }: Page): boolean {
   const lettering = marks.filter((mark) => !mark.isColoured && isLettering(mark, unit));
   const spaces = sentences.flatMap((line) =>
     line.marks.slice(1).map((mark, i) => mark.left - line.marks[i]!.right),
   );
   if (!sentences.some((line) => widthOf(line) > Math.min(16 * unit, widthOf(outline) / 5)))
     return false;
+  // Rocks and leaves line up by chance too, but unevenly and never for long.
+  if (wobble > 0.3 * unit && spaces.length < 8 * sentences.length) return false;
   // Sideways, letters of neighbouring lines can line up, but none is as close as within a word.
   return spaces.length >= 0.18 * lettering.length && quantile(spaces, 0.3) < 0.42 * unit;
-}
-
-/** Lines start on a margin and end where they will, unless the page is upside down. */
-export function looksUpsideDown({ sentences, unit }: Page): boolean {
-  const aligned = (lines: readonly Box[], side: 'left' | 'right', reach: number) =>
-    lines.filter((line) =>
-      sentences.some(
-        (other) =>
-          other !== line &&
-          Math.abs(other[side] - line[side]) < 0.25 * unit &&
-          Math.abs(other.top - line.top) < reach * unit,
-      ),
-    ).length;
-  const endTogether = (lines: readonly Box[], reach: number) =>
-    aligned(lines, 'right', reach) > 1.5 * aligned(lines, 'left', reach) + 3;
-  // In justified text, only the short lines tell.
-  const fullWidth = quantile(sentences.map(widthOf), 0.9);
-  const short = sentences.filter((line) => widthOf(line) < 0.8 * fullWidth);
-  return endTogether(sentences, 30) || endTogether(short, 3);
 }
 
 /** Whether the picture was already cut down to one question. */
