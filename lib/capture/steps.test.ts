@@ -62,20 +62,39 @@ test('parts of one photo share a scale, and another photo is matched to the firs
   });
 });
 
-test('white-out stays on its words when a wider part joins', () => {
-  const draft = after(
-    pick('a'),
-    crop(500, 300),
-    whiteOut,
-    steps.addPart('question'),
-    crop(1000, 200),
-  );
-  expect(draft.question.edits.covers).toEqual([{ kind: 'box', from: [0.1, 0.05], to: [0.5, 0.2] }]);
-});
+describe('white-out stays on its words', () => {
+  const at = (x, y, width, height) =>
+    steps.acceptCrop(cornersOf({ width, height }).map((p) => ({ x: p.x + x, y: p.y + y })));
+  const near = (...values) => values.map((value) => expect.closeTo(value, 4));
+  const box = (from, to) => ({ kind: 'box', from: near(...from), to: near(...to) });
+  const coversAfter = (...moves) =>
+    after(pick('a'), crop(500, 300), whiteOut, ...moves).question.edits.covers;
+  const [again, more] = [steps.recrop('question'), steps.addPart('question')];
 
-test('white-out goes only when the crop really changes', () => {
-  const recropped = (move) =>
-    after(pick('a'), crop(500, 300), whiteOut, steps.recrop('question'), move).question.edits;
-  expect(recropped(crop(500, 300)).covers).toHaveLength(1);
-  expect(recropped(crop(700, 300))).toEqual({ cleanUp: true, fadePen: true, covers: [] });
+  test('when a wider part joins, and when it goes again', () => {
+    expect(coversAfter(more, crop(1000, 200))).toEqual([box([0.1, 0.05], [0.5, 0.2])]);
+    expect(coversAfter(more, crop(1000, 200), steps.removeLastPart('question'))).toEqual([
+      box([0.2, 0.1], [1, 0.4]),
+    ]);
+  });
+
+  test('when the crop is moved, or the photo turned', () => {
+    expect(coversAfter(again, at(50, 20, 1000, 600))).toEqual([box([0.05, 0.03], [0.45, 0.18])]);
+    expect(coversAfter(again, steps.rotatePhoto, at(200, 0, 1000, 800))).toEqual([
+      box([0.8, 0.1], [0.95, 0.5]),
+    ]);
+  });
+
+  test('with the brush as wide as it was on the paper', () => {
+    const covers = [{ kind: 'brush', points: [[0.5, 0.2]], width: 0.1 }];
+    const dot = steps.setEdits('question', { cleanUp: true, fadePen: false, covers });
+    expect(coversAfter(dot, again, crop(1000, 600))).toEqual([
+      { kind: 'brush', points: [near(0.25, 0.1)], width: expect.closeTo(0.05, 4) },
+    ]);
+  });
+
+  test('and goes with them when they are cropped out or the photo is another', () => {
+    expect(coversAfter(again, at(0, 600, 500, 300))).toEqual([]);
+    expect(coversAfter(again, pick('b'), crop(500, 300))).toEqual([]);
+  });
 });

@@ -1,8 +1,7 @@
 import type { Quad } from '@/lib/geometry/shapes';
-import { sameCorners } from '@/lib/photos/corners';
+import { carryCovers } from '@/lib/photos/carry-covers';
 import { NO_EDITS, type PhotoEdits } from '@/lib/photos/photo-edits';
 import type { Part, Picture, Source } from '@/lib/photos/picture';
-import { appendPart } from '@/lib/photos/stack';
 import type { PhotoRole } from '@/lib/questions/kinds';
 
 import { hasReachedDetails, photosToCome, shownSource, unsavedParts, type Draft } from './draft';
@@ -44,17 +43,10 @@ export const rotatePhoto: Move = (draft) => {
   return source ? withSource(draft, { ...source, turns: (source.turns + 1) % 4 }) : draft;
 };
 
-/** White-out would cover the wrong words on another crop, so it goes with the old one. */
-const withParts = ({ edits }: Picture, parts: Part[]): Picture | null =>
-  parts.length === 0 ? null : { parts, edits: { ...edits, covers: [] } };
-
-function recropped(picture: Picture, part: Part): Picture | null {
-  const old = picture.parts.at(-1);
-  const unchanged =
-    old?.source.path === part.source.path &&
-    old.source.turns === part.source.turns &&
-    sameCorners(old.corners, part.corners);
-  return unchanged ? picture : withParts(picture, [...picture.parts.slice(0, -1), part]);
+function withParts(picture: Picture, parts: Part[]): Picture | null {
+  if (parts.length === 0) return null;
+  const covers = carryCovers(picture.edits.covers, picture.parts, parts);
+  return { parts, edits: { ...picture.edits, covers } };
 }
 
 export const acceptCrop =
@@ -63,10 +55,9 @@ export const acceptCrop =
     const source = shownSource(draft);
     // A second press of Next must not add the crop again.
     if (!source || draft.step !== 'crop') return draft;
-    const part = { source, corners };
-    const before = draft[draft.role];
-    const extend = draft.recropping ? recropped : appendPart;
-    const picture = before ? extend(before, part) : { parts: [part], edits: FIRST_EDITS };
+    const before = draft[draft.role] ?? { parts: [], edits: FIRST_EDITS };
+    const kept = draft.recropping ? before.parts.slice(0, -1) : before.parts;
+    const picture = withParts(before, [...kept, { source, corners }]);
     return { ...draft, [draft.role]: picture, recropping: false, step: 'details' };
   };
 
