@@ -38,6 +38,20 @@ test('acceptance 11: a share to the closed app is saved, and control returns', a
   await expect(shown(page, 'question-card')).toHaveText([/Shared Q1/]);
 });
 
+test('an unsaved share outlives the app, and is offered until it is saved', async ({ page }) => {
+  await page.goto('/');
+  await share(page, [await asFile(examPage(1))]);
+  // The preview's files are written after the record of the share.
+  await page.getByTestId('question-preview').waitFor();
+
+  await page.reload();
+  await expect(text(page, 'No questions yet')).toBeVisible();
+  await button(page, 'Add question').last().click();
+  await button(page, 'Continue').click();
+  await saveAs(page, 'Recovered');
+  await expect(shown(page, 'question-card')).toHaveText([/Recovered/]);
+});
+
 test('a share with no image, or a damaged one, says so before control returns', async ({
   page,
 }) => {

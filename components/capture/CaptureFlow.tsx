@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useServices } from '@/hooks/useServices';
 import { hasUnsavedPhotos } from '@/lib/capture/draft';
-import type { KeptCapture } from '@/services/capture/drafts';
+import { forgetCapture, type KeptCapture } from '@/services/capture/drafts';
 
 import { NewQuestionSheet } from './details/NewQuestionSheet';
 import { useDetailsForm } from './details/useDetailsForm';
@@ -24,6 +25,7 @@ interface Props {
 
 /** From a photo, or none, to one or more saved questions. */
 export function CaptureFlow({ sharedPhoto, onSharedPhotoError, resumed, notice, onDone }: Props) {
+  const services = useServices();
   const capture = useCapture(resumed?.draft);
   const { draft } = capture;
   const form = useDetailsForm(resumed?.details);
@@ -32,11 +34,14 @@ export function CaptureFlow({ sharedPhoto, onSharedPhotoError, resumed, notice, 
 
   const exit = useExit(
     () => isDirty || isResumedQuestion || hasUnsavedPhotos(draft),
-    (saved) => onDone(saved || draft.savedCount > 0),
+    (saved) => {
+      // A share leaves the app at once, and must not be offered as unfinished afterwards.
+      forgetCapture(services, draft.id).catch(() => {});
+      onDone(saved || draft.savedCount > 0);
+    },
   );
   useSharedPhoto(sharedPhoto, capture, form, onSharedPhotoError);
-  // A share is never brought back after a restart: the picture is still in the app that sent it.
-  useKeptOnDisk(sharedPhoto ? null : draft, form, exit.isUnsaved);
+  useKeptOnDisk(draft, form, exit.isUnsaved);
 
   if (sharedPhoto && draft.sources.length === 0) return <BusyCover />;
   return (

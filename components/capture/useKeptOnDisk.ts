@@ -8,12 +8,11 @@ import type { DetailsForm } from './details/useDetailsForm';
 
 const TYPING_PAUSE = 400;
 
-/** Puts the capture on disk after each step and each pause in typing. Null keeps nothing. */
-export function useKeptOnDisk(draft: Draft | null, form: DetailsForm, isUnsaved: () => boolean) {
+/** Puts the capture on disk after each step and each pause in typing. */
+export function useKeptOnDisk(draft: Draft, form: DetailsForm, isUnsaved: () => boolean) {
   const services = useServices();
 
   const keep = useEffectEvent(() => {
-    if (!draft) return;
     const kept = { draft, details: form.getValues(), keptAt: services.clock.now() };
     const writing = isUnsaved() ? keepCapture(services, kept) : forgetCapture(services, draft.id);
     // The work is still on screen, and Save will report a full disk.
