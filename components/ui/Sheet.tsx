@@ -50,7 +50,12 @@ export function Sheet({ title, onClose, closeLabel, footer, renderAside, childre
   const marginLeft = isBeside ? spare - space.xl : spare / 2;
   const sides = { paddingHorizontal: isPhone ? space.lg : space.xl };
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[StyleSheet.absoluteFill, isBeside && styles.backdrop]}
+    >
       <Scrim onPress={onClose} />
       {isBeside && (
         <View style={[styles.aside, { top, bottom, width: marginLeft }]}>{renderAside(true)}</View>
@@ -110,6 +115,8 @@ export function Sheet({ title, onClose, closeLabel, footer, renderAside, childre
 const Grip = () => <View style={styles.grip} />;
 
 const styles = StyleSheet.create({
+  /** What lies behind would otherwise show around the aside, and be read as part of it. */
+  backdrop: { backgroundColor: colors.editor },
   aside: { position: 'absolute', justifyContent: 'center', padding: space.xl },
   sheet: {
     backgroundColor: colors.bar,
