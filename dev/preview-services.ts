@@ -10,6 +10,7 @@ import { previewAi } from './ai/preview-ai';
 import { previewClock } from './clock';
 import { previewDocuments } from './documents/preview-documents';
 import { browserFiles } from './files/browser-files';
+import { browserCutter } from './photos/browser-cutter';
 import { previewPrinter } from './printing/preview-printer';
 import { previewNotifier } from './reminders/preview-notifier';
 import { previewShares } from './sharing/preview-shares';
@@ -28,6 +29,7 @@ export const previewServices = {
   newId: randomUUID,
   databases: { ...deviceDatabases, uri: databaseUri },
   files: browserFiles,
+  photoCutter: browserCutter,
   preferences: devicePreferences,
   secrets: browserSecrets,
   ai: previewAi,

@@ -5,6 +5,7 @@ import type { DatabaseHost } from './database/connection';
 import type { Documents } from './documents/documents';
 import type { FileStore } from './files/file-store';
 import type { Notebook } from './notebook/notebook';
+import type { PhotoCutter } from './photos/photo-cutter';
 import type { PreferenceStore } from './preferences/preference-store';
 import type { Printer } from './printing/printer';
 import type { Notifier } from './reminders/notifier';
@@ -19,6 +20,7 @@ export interface Services {
   newId(): string;
   databases: DatabaseHost;
   files: FileStore;
+  photoCutter: PhotoCutter;
   preferences: PreferenceStore;
   secrets: SecretStore;
   ai: AiClient;

@@ -5,6 +5,7 @@ import type { Services } from './context';
 import { deviceDatabases } from './database/device-databases';
 import { deviceDocuments } from './documents/device-documents';
 import { deviceFiles } from './files/device-files';
+import { deviceCutter } from './photos/device-cutter';
 import { devicePreferences } from './preferences/device-preferences';
 import { devicePrinter } from './printing/device-printer';
 import { deviceNotifier } from './reminders/device-notifier';
@@ -18,6 +19,7 @@ export const createDeviceServices = (): Services => ({
   newId: randomUUID,
   databases: deviceDatabases,
   files: deviceFiles,
+  photoCutter: deviceCutter,
   preferences: devicePreferences,
   secrets: deviceSecrets,
   ai: createGeminiClient(),

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import sharp from 'sharp';
 
 import type { MemoryFiles } from '@/dev/testing/memory-files';
@@ -51,11 +52,12 @@ export async function loadImage({ uri }: { uri: string }) {
 
 function manipulate(uri: string) {
   const pipeline = sharp(disk?.read(uri)).autoOrient();
-  const saveAsync = async ({ format }: { format: 'jpeg' | 'png' }) => ({
-    uri: toCache(
-      await (format === 'png' ? pipeline.png() : pipeline.jpeg({ quality: 95 })).toBuffer(),
-    ),
-  });
+  async function saveAsync({ format }: { format: 'jpeg' | 'png' }) {
+    const encoder = format === 'png' ? pipeline.png() : pipeline.jpeg({ quality: 95 });
+    const file = new File(Paths.cache, `cut-${++written}`);
+    file.write(new Uint8Array(await encoder.toBuffer()));
+    return { uri: file.uri };
+  }
   return {
     crop: ({ originX, originY, ...size }: Size & { originX: number; originY: number }) =>
       void pipeline.extract({ left: originX, top: originY, ...size }),

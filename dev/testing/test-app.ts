@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { fakeAi } from '@/dev/ai/fake-ai';
 import { createMemorySecrets } from '@/dev/ai/memory-secrets';
 import { createMemoryDocuments } from '@/dev/documents/memory-documents';
+import { testCutter } from '@/dev/photos/test-cutter';
 import { createMemoryPrinter } from '@/dev/printing/memory-printer';
 import { createFakeNotifier } from '@/dev/reminders/fake-notifier';
 import { createFakeShares } from '@/dev/sharing/fake-shares';
@@ -45,6 +46,7 @@ export function createTestServices() {
     newId: () => `00000000-0000-4000-8000-${String(++issued).padStart(12, '0')}`,
     databases: createMemoryDatabases(),
     files: createMemoryFiles(),
+    photoCutter: testCutter,
     preferences: createMemoryPreferences(),
     secrets: createMemorySecrets(),
     ai: fakeAi,

@@ -2,8 +2,7 @@ import type { Size } from '@/lib/geometry/shapes';
 
 import { PHOTO_LIMITS, scaledBy, shrinkFactor } from './limits';
 import { flatSize } from './perspective';
-import type { PhotoEdits } from './photo-edits';
-import type { Part, Picture } from './picture';
+import type { Part } from './picture';
 
 /** The white between two parts, as a fraction of the first one's width. */
 const GAP = 0.025;
@@ -17,7 +16,10 @@ export interface Slot extends Size {
  * Lays parts one under another. Parts of one photo share a scale, so their print is the same size.
  * Another photo was taken from another distance, so it is scaled to match the first part's width.
  */
-export function stackParts(parts: readonly Part[]): Size & { slots: Slot[] } {
+export function stackParts(
+  parts: readonly Part[],
+  side: number = PHOTO_LIMITS.side,
+): Size & { slots: Slot[] } {
   const scales = new Map<string, number>();
   const natural: Slot[] = [];
   const whole = { width: 0, height: 0 };
@@ -32,7 +34,7 @@ export function stackParts(parts: readonly Part[]): Size & { slots: Slot[] } {
     whole.height = top + flat.height * scale;
   }
 
-  const fit = shrinkFactor(whole, PHOTO_LIMITS.side);
+  const fit = shrinkFactor(whole, side);
   return {
     ...scaledBy(whole, fit),
     slots: natural.map((slot) => ({
@@ -41,22 +43,4 @@ export function stackParts(parts: readonly Part[]): Size & { slots: Slot[] } {
       top: Math.round(slot.top * fit),
     })),
   };
-}
-
-function leadShare(parts: readonly Part[]): number {
-  const { width, slots } = stackParts(parts);
-  return (slots[0]?.width ?? width) / width;
-}
-
-/** White-out is measured in picture widths, so it is rescaled when a wider part joins. */
-export function appendPart(picture: Picture, part: Part): Picture {
-  const parts = [...picture.parts, part];
-  const ratio = leadShare(parts) / leadShare(picture.parts);
-  const at = ([x, y]: [number, number]): [number, number] => [x * ratio, y * ratio];
-  const covers: PhotoEdits['covers'] = picture.edits.covers.map((cover) =>
-    cover.kind === 'box'
-      ? { ...cover, from: at(cover.from), to: at(cover.to) }
-      : { ...cover, points: cover.points.map(at), width: cover.width * ratio },
-  );
-  return { parts, edits: { ...picture.edits, covers } };
 }

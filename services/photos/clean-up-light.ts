@@ -7,10 +7,11 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkPaint,
 } from '@shopify/react-native-skia';
 
 import { AppError } from '@/lib/errors/app-error';
-import { clamp } from '@/lib/geometry/shapes';
+import { clamp, type Size } from '@/lib/geometry/shapes';
 import type { Bitmap } from '@/lib/layout/bitmap';
 import { estimatePaperLight, LIGHT_SAMPLE_SIDE, type PaperLight } from '@/lib/layout/paper-light';
 import { shrunkToFit } from '@/lib/photos/limits';
@@ -19,6 +20,7 @@ import { drawToImage, readBitmap, sizeOf, withImage } from './raster';
 
 /** Print paler than this, as in a dim or soft photo, is darkened. */
 const PALE_INK = 0.3;
+const SMOOTHED_SIDE = 500;
 
 export function opaqueImage({ width, height, data }: Bitmap): SkImage {
   const bytes = Skia.Data.fromBytes(new Uint8Array(data.buffer, data.byteOffset, data.length));
@@ -39,19 +41,28 @@ export function measureLight(image: SkImage): PaperLight | null {
   return estimatePaperLight(withImage(sample, readBitmap));
 }
 
-function blendOver(canvas: SkCanvas, picture: SkImage, small: Bitmap, mode: BlendMode) {
-  const paint = Skia.Paint();
-  paint.setBlendMode(mode);
-  withImage(opaqueImage(small), (image) =>
+function stretch(canvas: SkCanvas, bitmap: Bitmap, over: Size, filter: FilterMode, paint: SkPaint) {
+  withImage(opaqueImage(bitmap), (image) =>
     canvas.drawImageRectOptions(
       image,
-      Skia.XYWHRect(0, 0, small.width, small.height),
-      Skia.XYWHRect(0, 0, picture.width(), picture.height()),
-      FilterMode.Linear,
+      Skia.XYWHRect(0, 0, bitmap.width, bitmap.height),
+      Skia.XYWHRect(0, 0, over.width, over.height),
+      filter,
       MipmapMode.None,
       paint,
     ),
   );
+}
+
+function blendOver(canvas: SkCanvas, picture: SkImage, cells: Bitmap, mode: BlendMode) {
+  // Light changes too slowly for steps of a few pixels to show, so it is smoothed while still small.
+  const size = shrunkToFit(sizeOf(picture), SMOOTHED_SIDE);
+  const paint = Skia.Paint();
+  const smooth = drawToImage(size, (small) =>
+    stretch(small, cells, size, FilterMode.Linear, paint),
+  );
+  paint.setBlendMode(mode);
+  stretch(canvas, withImage(smooth, readBitmap), sizeOf(picture), FilterMode.Nearest, paint);
   paint.dispose();
 }
 

@@ -27,8 +27,8 @@ export interface FlattenJob {
 }
 
 /** Returns the path of the flattened original. Skia encodes it from pixels, so it has no EXIF. */
-export async function flattenToFile(app: Disk, { folder, parts }: FlattenJob): Promise<string> {
-  const image = await flatten(app.files, parts);
+export async function flattenToFile(app: Services, { folder, parts }: FlattenJob): Promise<string> {
+  const image = await flatten(app, parts);
   const jpeg = withImage(image, () => encodeJpeg(image, ORIGINAL_QUALITY));
   return keep(app, folder, jpeg);
 }

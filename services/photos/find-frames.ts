@@ -9,7 +9,7 @@ import { readBitmap, withImage } from './raster';
 
 /** The questions on a photo, in its turned pixels. It works in slices, so presses get their turn. */
 export async function findFrames(
-  { files }: Services,
+  app: Services,
   source: Source,
   signal: AbortSignal,
 ): Promise<Quad[]> {
@@ -18,8 +18,9 @@ export async function findFrames(
     if (signal.aborted) throw new Error('The frames are no longer wanted');
   }
 
-  const small = await flatten(files, [wholePhoto(source)], { side: ANALYSIS_SIDE, pause });
+  const small = await flatten(app, [wholePhoto(source)], ANALYSIS_SIDE);
   const bitmap = withImage(small, readBitmap);
+  await pause();
   const { whole, frames } = await suggestFramesInSlices(bitmap, pause);
   if (whole) return [];
 

@@ -15,7 +15,7 @@ async function flattened(picture, partsOf = (source) => [wholePhoto(source)]) {
   const app = createTestServices();
   const [pick] = stageGallery(app.files, [await picture.toBuffer()]);
   const source = await importPhoto(app, 'drafts', pick);
-  const { data, ...size } = withImage(await flatten(app.files, partsOf(source)), readBitmap);
+  const { data, ...size } = withImage(await flatten(app, partsOf(source)), readBitmap);
   const pixel = (x, y) => [...data.subarray((y * size.width + x) * 4).subarray(0, 3)];
   return { ...size, pixel };
 }

@@ -6,38 +6,44 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
+import { Mutex } from 'async-mutex';
 
-import type { Quad, Rect } from '@/lib/geometry/shapes';
+import type { Quad } from '@/lib/geometry/shapes';
 import { mapQuad } from '@/lib/photos/corners';
-import { planCut } from '@/lib/photos/cut-plan';
-import { PHOTO_LIMITS, shrunkToFit } from '@/lib/photos/limits';
-import { flatSize, flatteningMatrix } from '@/lib/photos/perspective';
+import { planCut, type CutPlan } from '@/lib/photos/cut-plan';
+import { flatteningMatrix } from '@/lib/photos/perspective';
 import { cornersAt, type Part } from '@/lib/photos/picture';
 import { stackParts, type Slot } from '@/lib/photos/stack';
-import type { FileStore } from '@/services/files/file-store';
+import type { Services } from '@/services/context';
 
-import { cutPhoto } from './cut-photo';
 import { decodeImage, drawToImage, withImage } from './raster';
+
+type Cutting = Pick<Services, 'files' | 'photoCutter'>;
+
+/** One decoded photo in memory at a time. */
+const decoder = new Mutex();
 
 interface Piece {
   slot: Slot;
   /** On the photo as it arrived, led by the corner that becomes the top left. */
   corners: Quad;
-  region: Rect;
+  plan: CutPlan;
   bytes: Uint8Array;
 }
 
-async function cutPiece(files: FileStore, slot: Slot): Promise<Piece> {
+async function cutPiece(app: Cutting, slot: Slot): Promise<Piece> {
   const corners = cornersAt(slot.part, 0);
-  const flat = flatSize(corners);
-  const scale = Math.max(slot.width / flat.width, slot.height / flat.height);
-  const plan = planCut(corners, slot.part.source, scale);
-  const bytes = await cutPhoto(files, slot.part.source, plan);
-  return { slot, corners, region: plan.region, bytes };
+  const { source } = slot.part;
+  const plan = planCut(corners, source, slot);
+  const uri = await app.files.uri(source.path);
+  const bytes = await decoder.runExclusive(() => app.photoCutter.cut(uri, source, plan));
+  return { slot, corners, plan, bytes };
 }
 
-function drawPiece(canvas: SkCanvas, { slot, corners, region, bytes }: Piece): void {
+function drawPiece(canvas: SkCanvas, { slot, corners, plan, bytes }: Piece): void {
   withImage(decodeImage(bytes), (cut) => {
+    const { region, isFlat } = plan;
+    if (isFlat) return canvas.drawImage(cut, 0, slot.top);
     const onCut = mapQuad(corners, ({ x, y }) => ({
       x: ((x - region.x) * cut.width()) / region.width,
       y: ((y - region.y) * cut.height()) / region.height,
@@ -60,25 +66,15 @@ function drawPiece(canvas: SkCanvas, { slot, corners, region, bytes }: Piece): v
   });
 }
 
-interface Options {
-  /** The longest side of the result, where less than usual is enough. */
-  side?: number;
-  /** Awaited between the cutting and the drawing. It may throw to end the work there. */
-  pause?(): Promise<void>;
-}
-
 /** Cuts each part from its photo, takes the perspective out, and stacks the parts on white. */
 export async function flatten(
-  files: FileStore,
+  app: Cutting,
   parts: readonly Part[],
-  { side = PHOTO_LIMITS.side, pause }: Options = {},
+  side?: number,
 ): Promise<SkImage> {
-  const stack = stackParts(parts);
-  const pieces = await Promise.all(stack.slots.map((slot) => cutPiece(files, slot)));
-  await pause?.();
-  const size = shrunkToFit(stack, side);
-  return drawToImage(size, (canvas) => {
-    canvas.scale(size.width / stack.width, size.height / stack.height);
+  const stack = stackParts(parts, side);
+  const pieces = await Promise.all(stack.slots.map((slot) => cutPiece(app, slot)));
+  return drawToImage(stack, (canvas) => {
     for (const piece of pieces) drawPiece(canvas, piece);
   });
 }
