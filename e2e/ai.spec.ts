@@ -2,9 +2,10 @@ import { CANNED_REPLIES } from '@/dev/ai/canned-replies';
 import { MADE_UP_KEY, says } from '@/dev/ai/gemini-replies';
 
 import { addQuestion, takeWholePhoto } from './support/add-question';
-import { openNewestQuestion, saveKey, startOnQuestion } from './support/ai';
+import { saveKey, startOnQuestion } from './support/ai';
 import { answerDialog, button, field, openSample, shown, text } from './support/app';
 import { interceptGemini } from './support/gemini';
+import { openFirstQuestion } from './support/review';
 import { expect, expectAccessible, test } from './support/test';
 
 const TYPED = { title: 'Integral Q3', text: 'Integrate $x e^{2x}$.' };
@@ -49,7 +50,7 @@ test('acceptance 7: offline, a question is saved without text and the message is
   await expect(shown(page, 'question-card')).toHaveCount(1);
   await expect(text(page, '1 question has no text yet')).toBeVisible();
 
-  await openNewestQuestion(page);
+  await openFirstQuestion(page);
   gemini.reply(says(CANNED_REPLIES.transcribe));
   await button(page, 'Try again').click();
   await expect(text(page, 'Evaluate')).toBeVisible();
@@ -125,7 +126,7 @@ test('an explanation starts with its hint, and stays readable without the key', 
   await page.goto('/settings');
   await button(page, 'Remove key').click();
   await answerDialog(page, 'Remove key');
-  await openNewestQuestion(page);
+  await openFirstQuestion(page);
   await button(page, 'Earlier explanation').click();
   await button(page, 'Earlier reply').click();
   await expect(text(page, '1 of 2')).toBeVisible();

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useAction } from '@/hooks/useAction';
+import { useApp } from '@/hooks/useApp';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useErrorText } from '@/hooks/useErrorText';
-import { hasEditedText } from '@/lib/ai/transcript-rules';
-import type { Question } from '@/services/questions/read-question';
+import { editedTexts } from '@/lib/ai/transcript-rules';
+import { getQuestion, type Question } from '@/services/questions/read-question';
 import {
   selectTranscription,
   transcriptionAsked,
@@ -16,14 +18,16 @@ import { ActionTile } from './ActionRow';
 
 function useTranscription(question: Question) {
   const { t } = useTranslation();
+  const app = useApp();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const { queue, failures, isWaitingForQuota } = useAppSelector(selectTranscription);
 
-  async function start() {
-    const replaceEdited = hasEditedText(question);
+  const [start] = useAction(async () => {
+    // The question on screen can lag behind an edit that was just saved.
+    const givenUp = editedTexts((await getQuestion(app, question.id)) ?? question);
     const isAgreed =
-      !replaceEdited ||
+      givenUp.length === 0 ||
       (await confirm({
         title: t('ai.transcribe.replaceTitle'),
         message: t('ai.transcribe.replaceMessage'),
@@ -31,8 +35,8 @@ function useTranscription(question: Question) {
         destructive: true,
       }));
     if (isAgreed)
-      dispatch(transcriptionAsked({ questionId: question.id, replaceEdited, origin: 'detail' }));
-  }
+      dispatch(transcriptionAsked({ questionId: question.id, givenUp, origin: 'detail' }));
+  });
 
   return {
     start,

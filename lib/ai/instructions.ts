@@ -82,7 +82,8 @@ export const check = (language: string) =>
   paragraphs(
     tutor(language),
     `The last picture is the learner's handwritten working; it begins with the question if they \
-wrote on that too. Read it line by line, skip what is crossed out, and find the first step that is \
+wrote on that too. A question without a photo is not drawn under those marks, so judge no circle or \
+underline there. Read it line by line, skip what is crossed out, and find the first step that is \
 wrong. Later errors that follow from it do not count. A valid method that differs from the book's \
 is not a mistake. Give no mark: the learner does that.
 - summary: one or two sentences on what the working does correctly before any mistake. If you \

@@ -37,31 +37,35 @@ const isEdited = ({ text, source }: Side) => text !== '' && source === 'learner'
 const photographedSides = (question: Transcribable) =>
   [questionSide(question), explanationSide(question)].filter(({ file }) => file);
 
-/** Whether transcribing would have to replace words of the learner's own. */
-export const hasEditedText = (question: Transcribable): boolean =>
-  photographedSides(question).some(isEdited);
+/** The learner's own words that a transcript would have to replace. */
+export const editedTexts = (question: Transcribable): string[] =>
+  photographedSides(question)
+    .filter(isEdited)
+    .map(({ text }) => text);
+
+const isReplaceable = (side: Side, givenUp: readonly string[]) =>
+  !isEdited(side) || givenUp.includes(side.text);
 
 /** Whether a transcript would have anywhere to go. */
-export const isWorthTranscribing = (question: Transcribable, replaceEdited: boolean): boolean =>
-  photographedSides(question).some((side) => replaceEdited || !isEdited(side));
+export const isWorthTranscribing = (question: Transcribable, givenUp: readonly string[]): boolean =>
+  photographedSides(question).some((side) => isReplaceable(side, givenUp));
 
 interface Arrival {
   /** The question as it was sent, and as it is now that the reply has come. */
   asked: Transcribable;
   now: Transcribable;
-  /** The learner agreed to lose the text that was there when they asked. */
-  replaceEdited: boolean;
+  givenUp: readonly string[];
 }
 
 /** The part of a transcript that may go into its question. */
 export function transcriptChanges(
   { question, explanation, needsFigure }: Transcript,
-  { asked, now, replaceEdited }: Arrival,
+  { asked, now, givenUp }: Arrival,
 ): Partial<Texts> {
   function isOpen(sideOf: (question: Transcribable) => Side) {
     const [before, after] = [sideOf(asked), sideOf(now)];
     if (!after.file || after.file !== before.file) return false;
-    return !isEdited(after) || (replaceEdited && after.text === before.text);
+    return isReplaceable(after, givenUp);
   }
 
   const changes: Partial<Texts> = {};

@@ -92,13 +92,20 @@ describe('text that the learner wrote', () => {
 
   test('is replaced once they agree', async () => {
     await edit({ text: 'Mine' });
-    await transcribe({ replaceEdited: true });
+    await transcribe({ givenUp: ['Mine'] });
     expect(await question()).toMatchObject({ text: reply.question, textSource: 'ai' });
   });
 
-  test.each([false, true])('during the call stays (agreed before: %s)', async (replaceEdited) => {
+  test('that changed again while the job waited its turn stays', async () => {
+    await edit({ text: 'Mine, corrected' });
+    await transcribe({ givenUp: ['Mine'] });
+    expect((await question()).text).toBe('Mine, corrected');
+  });
+
+  test.each(['', 'Mine'])('during the call stays (given up before: "%s")', async (text) => {
+    await edit({ text });
     answerWith({}, () => edit({ text: 'Typed meanwhile' }));
-    await transcribe({ replaceEdited });
+    await transcribe({ givenUp: [text] });
     expect((await question()).text).toBe('Typed meanwhile');
   });
 });

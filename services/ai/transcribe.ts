@@ -15,8 +15,8 @@ import { loadSubject } from './subject';
 
 export interface TranscribeJob {
   questionId: string;
-  /** The learner has agreed to lose their own text. */
-  replaceEdited?: boolean;
+  /** The very texts of their own that the learner agreed to lose. A later edit is kept. */
+  givenUp?: string[];
 }
 
 const TAGS_SENT = 100;
@@ -34,11 +34,11 @@ async function mostUsedTags(db: Db): Promise<string[]> {
 
 export async function transcribeQuestion(
   app: AppContext,
-  { questionId, replaceEdited = false }: TranscribeJob,
+  { questionId, givenUp = [] }: TranscribeJob,
   signal: AbortSignal,
 ): Promise<void> {
   const asked = await loadSubject(app, questionId);
-  if (!isWorthTranscribing(asked, replaceEdited)) return;
+  if (!isWorthTranscribing(asked, givenUp)) return;
 
   const prompt = transcribePrompt(asked, await app.notebook.read(mostUsedTags));
   const content = await ask(app, prompt, signal);
@@ -46,7 +46,7 @@ export async function transcribeQuestion(
 
   await app.notebook.write(async (db) => {
     const now = await storeResult(app, db, { questionId, kind: 'transcribe', content }, signal);
-    const changes = transcriptChanges(content, { asked, now, replaceEdited });
+    const changes = transcriptChanges(content, { asked, now, givenUp });
     await writeQuestion(db, { id: questionId, changes });
   });
 }
