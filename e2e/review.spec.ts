@@ -1,4 +1,5 @@
 import { answerDialog, button, field, openTab, shown, text } from './support/app';
+import { PHONE } from './support/browser';
 import { boxOf, inkOn, writeOnPaper } from './support/pen';
 import { addDueQuestions, finishWith, openFirstQuestion } from './support/review';
 import { expect, expectAccessible, test } from './support/test';
@@ -135,4 +136,28 @@ test('the answer, the note and AI help wait until they are asked for', async ({ 
   await button(page, /Guessed, Working/).click();
   await confirmProposedCause();
   await expect(shown(page, 'session-row')).toContainText('Calculation');
+});
+
+test('on a phone the answer hides no working, and the last result can still be undone', async ({
+  page,
+}) => {
+  await page.setViewportSize(PHONE);
+  await addDueQuestions(page, typed('Limit'), typed('Series', { answer: '③' }));
+  await button(page, 'Start review').click();
+  await button(page, 'Wrong').click();
+  await expect(heading(page, 'Series')).toBeVisible();
+  await writeOnPaper(page);
+  await expect(text(page, 'Why did you miss it?')).toHaveCount(0);
+  await expect
+    .poll(async () => (await boxOf(shown(page, 'ink-paper'))).height)
+    .toBeGreaterThan(480);
+  await writeOnPaper(page, [0.1, 1.3], [0.5, 1.3]);
+
+  await button(page, 'Show answer').click();
+  await expect(text(page, '③')).toBeInViewport({ ratio: 0.99 });
+  await expect
+    .poll(() => inkOn(shown(page, 'ink-paper')))
+    .toMatchObject({ bottom: expect.closeTo(1.3, 1) });
+  await button(page, 'Undo result').click();
+  await expect(heading(page, 'Limit')).toBeVisible();
 });

@@ -52,7 +52,7 @@ export function PastSheet({ question, strokes, onCheck }: Props) {
 
   return (
     <>
-      <View style={styles.sheet} onLayout={onLayout}>
+      <View testID="past-sheet" style={styles.sheet} onLayout={onLayout}>
         {measured && strokes.length > 0 && (
           <InkSheet ink={ink} pages={pages}>
             <QuestionFace question={question} onMeasure={onMeasure} />

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { size, space } from '@/constants/theme';
 import type { Rect } from '@/lib/geometry/shapes';
 import { inkSpan } from '@/lib/ink/bounds';
 import type { Ink } from '@/lib/ink/ink';
@@ -13,6 +14,9 @@ import {
   type Steer,
   type Viewport,
 } from '@/lib/ink/viewport';
+
+/** A page that scrolls goes this far past its end, so that its last line clears the buttons. */
+const BUTTON_ROOM = size.touch + space.md;
 
 export interface PageControl {
   window: PageWindow;
@@ -60,8 +64,10 @@ function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Options): P
     const height = pageHeight();
     setChosen((before) => {
       const from = before?.ink === ink ? { ...window, viewport: before.viewport } : window;
+      const scale = scaleOf(frame, from.viewport.zoom);
+      const clearance = height * scale > frame.height + 1 ? BUTTON_ROOM / scale : 0;
       // Erasing shortens the page, which must not make it jump under the finger.
-      const reach = grows ? Math.max(height, visibleBounds(from).bottom) : height;
+      const reach = grows ? Math.max(height, visibleBounds(from).bottom) : height + clearance;
       return { ink, viewport: steered(from, reach, move) };
     });
   }
@@ -69,7 +75,8 @@ function usePageWindow({ page, ink, frame, printHeight = 0, grows }: Options): P
   return {
     window,
     pageHeight,
-    hasMoreBelow: () => endWith(grows ? LAST_LINES : 0) > visibleBounds(window).bottom + 1,
+    hasMoreBelow: () =>
+      endWith(grows ? LAST_LINES : 0) > visibleBounds(window).bottom + PAGE_MARGIN,
     steer,
     scrollBy: (x, y) => steer({ from: { x, y }, to: { x: 0, y: 0 }, spread: 1 }),
     zoomBy: (spread) => steer({ from: frame, to: frame, spread }),

@@ -25,12 +25,14 @@ export function AnswerCard({ question }: { question: Question }) {
   return (
     <View style={styles.parts}>
       {answer ? (
-        <Part title={t('question.answer.short')}>
-          <RichText text={answer} tone="dark" fontSize={typography.title.fontSize} />
+        <Part isOneRow title={t('question.text.answer')}>
+          <View style={styles.answer}>
+            <RichText text={answer} tone="dark" fontSize={typography.title.fontSize} />
+          </View>
         </Part>
       ) : null}
       {note ? (
-        <Part title={t('question.answer.note')}>
+        <Part title={t('question.text.note')}>
           <AppText>{note}</AppText>
         </Part>
       ) : null}
@@ -51,9 +53,15 @@ export function AnswerCard({ question }: { question: Question }) {
   );
 }
 
-function Part({ title, children }: { title: string; children: ReactNode }) {
+interface PartProps {
+  title: string;
+  isOneRow?: boolean;
+  children: ReactNode;
+}
+
+function Part({ title, isOneRow, children }: PartProps) {
   return (
-    <View style={styles.part}>
+    <View style={isOneRow ? styles.row : styles.part}>
       <AppText variant="group" color="textMuted">
         {title}
       </AppText>
@@ -65,6 +73,8 @@ function Part({ title, children }: { title: string; children: ReactNode }) {
 const styles = StyleSheet.create({
   parts: { gap: space.md },
   part: { gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  answer: { flex: 1 },
   photo: {
     width: '100%',
     maxWidth: size.sheet,

@@ -6,8 +6,9 @@ import { placedAt } from '@/components/ink/PageView';
 import { QuestionFace, useFaceHeight } from '@/components/ink/QuestionFace';
 import { usePageWindows } from '@/components/ink/usePageWindows';
 import { useWritingTools } from '@/components/ink/useWritingTools';
-import { colors, radius } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import type { Size } from '@/lib/geometry/shapes';
 import { inkSpan } from '@/lib/ink/bounds';
 import { strokesOn, usedQuestionHeight } from '@/lib/ink/sheet';
@@ -34,6 +35,7 @@ export function Desk({ area, attempt: { question, ink }, upNext, answer, childre
   const [controlsSize, onControlsLayout] = useMeasuredSize();
   const [answerSize, onAnswerLayout] = useMeasuredSize();
   const controlsHeight = controlsSize?.height ?? USUAL_HEIGHTS.controls;
+  useToastClearance(controlsHeight + space.lg);
   const answerHeight = answer ? (answerSize?.height ?? USUAL_HEIGHTS.answer) : 0;
   const showsAnswer = answerHeight > 0;
 

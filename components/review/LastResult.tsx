@@ -37,7 +37,7 @@ export function LastResult({ marked, actions, offersCauses }: Props) {
       </View>
       {asksWhy && (
         <View style={styles.causes}>
-          <ChipRow scroll>
+          <ChipRow scroll bleed={space.md}>
             <CauseChips value={cause} onChange={(next) => actions.noteCause(sessionId, next)} />
           </ChipRow>
         </View>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   card: { paddingLeft: space.md, borderRadius: radius.card, backgroundColor: colors.bar },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   texts: { flex: 1, paddingVertical: 6 },
-  causes: { paddingBottom: space.xs },
+  causes: { paddingRight: space.md, paddingBottom: space.xs },
 });

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState, Linking } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Path } from 'react-native-svg';
 
 import { renderApp } from '@/dev/testing/render-app';
 import { addQuestion, createTestApp } from '@/dev/testing/test-app';
@@ -85,4 +87,20 @@ test('a sheet at the 2 MB cap says so, takes no more ink, and is saved', async (
   await press('Unsure');
   const { strokes } = await savedSession();
   expect(strokes.map((stroke) => stroke.points.length)).toEqual([points.length]);
+});
+
+test('a marked solution is drawn in the comparison', async () => {
+  const { savedSession } = await relaunch([]);
+  await write();
+  await press('Correct');
+  const { questionId } = await savedSession();
+
+  await act(async () => router.navigate(`/question/${questionId}/compare`));
+  const layout = { width: 500, height: 600 };
+  fireEvent(await screen.findByTestId('past-sheet'), 'layout', { nativeEvent: { layout } });
+  const paper = within(await screen.findByTestId('ink-paper'));
+  expect(paper.UNSAFE_getByType(Path).props).toMatchObject({
+    fill: '#141414',
+    d: expect.stringMatching(/^M[\d. ]+Q[\d. ]+Z$/),
+  });
 });
