@@ -49,7 +49,7 @@ export class Attempt {
     return { strokes, questionText: liesOnText ? text : null };
   }
 
-  /** Starts the clock. */
+  /** Starts the clock, or a new stretch on it. */
   takeUp(): void {
     this.firstShownAt ??= this.app.clock.now();
     this.watch = running(this.watch, this.app.clock.now());
@@ -86,6 +86,7 @@ export class Attempt {
   }
 
   private keep({ added, removed }: InkEdit): void {
+    if (this.watch.runningSince !== null) this.takeUp();
     for (const { position } of removed) this.unsaved.set(position, null);
     for (const { position, stroke } of added) this.unsaved.set(position, stroke);
     void this.saveDraft();

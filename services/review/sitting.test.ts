@@ -189,3 +189,16 @@ test('a cause can be noted after the result', async () => {
   expect(sitting.state.queue.marked).toMatchObject([{ cause: 'time' }]);
   expect(await listSessions(app, ids[0])).toMatchObject([{ cause: 'time' }]);
 });
+
+test('steady work is timed in full, and a night on the open sheet is not', async () => {
+  const { app, sitting } = await reviewing(['A']);
+  const { current } = sitting.state;
+  current.takeUp();
+  for (const y of [1, 2, 3]) {
+    app.clock.set(app.clock.now() + 15 * 60_000);
+    current.ink.add(line(y));
+  }
+  app.clock.advanceDays(1);
+  await sitting.mark('correct');
+  expect(sitting.state.queue.marked).toMatchObject([{ durationMs: (45 + 20) * 60_000 }]);
+});
