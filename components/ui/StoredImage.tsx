@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -51,10 +51,10 @@ export function FileImage({
 }
 
 /** One of the notebook's images, by the name that its row holds. */
-export function StoredImage({ name, ...rest }: Props & { name: string }) {
+export const StoredImage = memo(function StoredImage({ name, ...rest }: Props & { name: string }) {
   const { notebook } = useApp();
   return <FileImage path={notebook.imagePath(name)} {...rest} />;
-}
+});
 
 function Missing() {
   const { t } = useTranslation();

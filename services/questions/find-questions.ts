@@ -1,13 +1,13 @@
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { isFiltering, type QuestionFilter, type QuestionSort } from '@/lib/questions/filter';
 import { tagKey } from '@/lib/questions/tags';
 import { likePatterns } from '@/lib/search/search-text';
 import type { AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
-import { questions } from '@/services/database/schema/questions';
+import { photos, questions } from '@/services/database/schema/questions';
 
-import { readCards, type Card } from './cards';
+import { CARD_COLUMNS, IS_CARD_PHOTO, type Card } from './cards';
 
 export interface QuestionQuery {
   filter: QuestionFilter;
@@ -83,21 +83,22 @@ export interface CardPage {
   whyEmpty?: WhyEmpty;
 }
 
-async function readSlice(db: Db, query: QuestionQuery & Slice) {
-  const { filter, sort, offset, limit } = query;
-  if (!filter.search) {
-    return { ids: await readQuestionIds(db, query), total: await countQuestions(db, filter) };
-  }
-  // A search reads every text, so one pass both counts and cuts the slice.
-  const rows = await db.all<[string, number]>(sql`
-    with found as materialized (
-      select ${sql.join(SORT_KEYS[sort], sql`, `)} from questions where ${matching(filter)}
-    )
-    select id, (select count(*) from found) from found as questions
-    order by ${sql.join(ORDERS[sort], sql`, `)} limit ${limit} offset ${offset}
-  `);
-  const total = rows[0]?.[1] ?? (offset === 0 ? 0 : await countQuestions(db, filter));
-  return { ids: rows.map(([id]) => id), total };
+const commas = (parts: SQLWrapper[]) => sql.join(parts, sql`, `);
+
+/** One statement, since every trip to SQLite shows in the time that a keystroke takes. */
+function readSlice(db: Db, { filter, sort, offset, limit }: QuestionQuery & Slice) {
+  const matches = sql`select ${commas(SORT_KEYS[sort])} from questions where ${matching(filter)}`;
+  // A search reads every text, so its matches are kept for both uses. Filters have their indexes.
+  const found = filter.search ? sql`kept` : sql`(${matches})`;
+  const slice = sql`(select id from ${found} as questions
+    order by ${commas(ORDERS[sort])} limit ${limit} offset ${offset})`;
+  return db
+    .with(db.$with('kept', {}).as(matches))
+    .select({ ...CARD_COLUMNS, total: sql<number>`(select count(*) from ${found})` })
+    .from(questions)
+    .leftJoin(photos, IS_CARD_PHOTO)
+    .where(inArray(questions.id, slice))
+    .orderBy(...ORDERS[sort]);
 }
 
 async function explainEmpty(db: Db, filter: QuestionFilter): Promise<WhyEmpty> {
@@ -107,7 +108,9 @@ async function explainEmpty(db: Db, filter: QuestionFilter): Promise<WhyEmpty> {
 
 export const findCards = (app: AppContext, query: QuestionQuery & Slice): Promise<CardPage> =>
   app.notebook.read(async (db) => {
-    const { ids, total } = await readSlice(db, query);
-    const whyEmpty = total === 0 ? await explainEmpty(db, query.filter) : undefined;
-    return { total, offset: query.offset, cards: await readCards(db, ids), whyEmpty };
+    const { filter, offset } = query;
+    const rows = await readSlice(db, query);
+    const total = rows[0]?.total ?? (offset === 0 ? 0 : await countQuestions(db, filter));
+    const whyEmpty = total === 0 ? await explainEmpty(db, filter) : undefined;
+    return { total, offset, cards: rows.map(({ total: _, ...card }) => card), whyEmpty };
   });
