@@ -11,11 +11,14 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 import { AddButton } from './AddButton';
 
 const TABS = ['index', 'library', 'report', 'forest', 'settings'] as const;
+/** The narrowest window that holds the five labels at the usual text size. */
+const LABELS_WIDTH = 320;
 
 export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const { isPhone, isNarrow, gutter } = useWindowSize();
+  const { width, isPhone, isNarrow, gutter } = useWindowSize();
   const current = state.routes[state.index]?.name;
+  const mostTextScale = Math.min(1.4, Math.max(1, width / LABELS_WIDTH));
   const margin = isPhone ? space.md : 20;
 
   return (
@@ -28,6 +31,8 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={name === current}
               label={t(`common.tabs.${name}`)}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`common.tabs.${name}`)}
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, !isNarrow && styles.even]}
             >
@@ -36,7 +41,7 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
                 color={name === current ? 'accent' : 'textMuted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={mostTextScale}
                 style={name === current ? styles.current : styles.other}
               >
                 {t(`common.tabs.${name}`)}

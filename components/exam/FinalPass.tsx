@@ -24,7 +24,7 @@ export function FinalPassStatus({ pass }: { pass: FinalPass }) {
     <>
       <AppText variant="caption" color="textSecondary">
         {t(`exam.finalPass.${stateOf(pass)}`, { count: today })}
-        {later > 0 && shortfall === 0 && ` · ${t('exam.finalPass.later', { number: later })}`}
+        {later > 0 && shortfall === 0 && `\u00A0· ${t('exam.finalPass.later', { number: later })}`}
       </AppText>
       {shortfall > 0 && (
         <AppText variant="caption" color="unsure">

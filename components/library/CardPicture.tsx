@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,12 +12,15 @@ interface Props {
   /** For a row, where there is room for less text. */
   small?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Above the question. */
+  children?: ReactNode;
 }
 
 /** The whole question on white: its thumbnail, or how its text begins. */
-export function CardPicture({ card, small, style }: Props) {
+export function CardPicture({ card, small, style, children }: Props) {
   return (
     <View style={[styles.paper, style]}>
+      {children}
       {card.thumbnail ? (
         <StoredImage name={card.thumbnail} style={styles.image} />
       ) : (

@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
   },
   // The filters take all spare room on a shared line, and the result all of a line of its own.
   filters: { flexGrow: 1000, flexShrink: 1, flexBasis: 480 },
-  result: { flexGrow: 1, flexShrink: 1 },
-  count: { flexGrow: 1, flexShrink: 1 },
+  result: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap' },
+  count: { flexGrow: 1 },
 });

@@ -43,10 +43,11 @@ export const QuestionCard = memo(function QuestionCard({
       onLongPress={onLongPress && (() => onLongPress(card))}
       style={[styles.card, { borderColor: selected ? colors.accent : color }, style]}
     >
-      <CardPicture card={card} style={[styles.picture, card.scope !== '' && styles.underScope]} />
-      {card.scope ? (
-        <Badge label={card.scope} color="text" dotColor={color} style={styles.scope} />
-      ) : null}
+      <CardPicture card={card} style={styles.picture}>
+        {card.scope ? (
+          <Badge label={card.scope} color="text" dotColor={color} style={styles.scope} />
+        ) : null}
+      </CardPicture>
       {selected !== undefined && (
         <View style={[styles.tick, selected && styles.ticked]}>
           {selected && <Icon name="check" size={18} color="accent" />}
@@ -80,8 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   picture: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  underScope: { paddingTop: 36 },
-  scope: { position: 'absolute', top: 6, left: 6, maxWidth: '74%' },
+  scope: { alignSelf: 'flex-start', maxWidth: '78%', margin: 2, marginBottom: space.xs },
   tick: {
     position: 'absolute',
     top: 6,

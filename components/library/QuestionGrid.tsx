@@ -10,6 +10,8 @@ import { QuestionCard } from './QuestionCard';
 import { useDescribeCard, type DescribeCard } from './useDescribeCard';
 
 const CAPTION_HEIGHT = 60;
+/** With system text larger than this, cards widen. */
+const TEXT_THAT_FITS = 1.2;
 /** The least that the tab bar, search and filters take from the window. */
 const CONTROLS_HEIGHT = 180;
 
@@ -33,7 +35,10 @@ function useGridShape() {
   return useMemo(() => {
     const [narrowest, gap] = isPhone ? [160, space.sm] : [230, space.lg];
     const room = Math.min(width, size.page) - 2 * gutter + gap;
-    const columns = Math.max(1, Math.floor(room / (narrowest + gap)));
+    const columns = Math.max(
+      1,
+      Math.floor(room / (narrowest * Math.max(1, fontScale / TEXT_THAT_FITS) + gap)),
+    );
     const height = Math.round(Math.max(146, (room / columns) * 0.64) + CAPTION_HEIGHT * fontScale);
     return {
       columns,

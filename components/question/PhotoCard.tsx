@@ -85,6 +85,6 @@ export function PhotoCard({ questionId: id, role, photo }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center' },
-  image: { width: '100%', minHeight: 64 },
+  target: { minHeight: 64, alignItems: 'center', justifyContent: 'center' },
+  image: { width: '100%' },
 });

@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AiActions } from '@/components/ai/AiActions';
 import { AiPanel } from '@/components/ai/AiPanel';
 import { SessionHistory } from '@/components/history/SessionHistory';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Columns, useHasTwoColumns } from '@/components/ui/Columns';
+import { MainAction } from '@/components/ui/MainAction';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDates } from '@/hooks/useDates';
 import { useStartReview } from '@/hooks/useStartReview';
-import { useWindowSize } from '@/hooks/useWindowSize';
 import type { AiRequest } from '@/lib/ai/request';
 import type { Question } from '@/services/questions/read-question';
 
@@ -29,7 +27,6 @@ import { TypedQuestion } from './TypedQuestion';
 
 export function QuestionScreen({ question }: { question: Question }) {
   const { t } = useTranslation();
-  const { isNarrow } = useWindowSize();
   const isWide = useHasTwoColumns();
   const dates = useDates();
   const startReview = useStartReview();
@@ -37,16 +34,11 @@ export function QuestionScreen({ question }: { question: Question }) {
   const [editedText, setEditedText] = useState<TextKind>();
   const { id, photo } = question;
 
-  const reviewNow = (
-    <Button
-      variant="primary"
-      pill
-      icon="play"
-      label={t('question.reviewNow')}
-      onPress={() => startReview({ kind: 'picked', ids: [id] })}
-      style={isNarrow && styles.wholeBar}
-    />
-  );
+  const reviewNow = {
+    icon: 'play',
+    label: t('question.reviewNow'),
+    onPress: () => startReview({ kind: 'picked', ids: [id] }),
+  } as const;
   const schedule = <SchedulePanel question={question} />;
   const editText = () => setEditedText('text');
 
@@ -63,12 +55,12 @@ export function QuestionScreen({ question }: { question: Question }) {
             label={t('common.edit')}
             onPress={() => router.navigate(`/question/${id}/edit`)}
           />
-          {!isNarrow && reviewNow}
+          <MainAction place="header" {...reviewNow} />
         </ScreenHeader>
       }
       footer={
         <>
-          {isNarrow && <ActionBar>{reviewNow}</ActionBar>}
+          <MainAction place="footer" {...reviewNow} />
           {editedText && (
             <TextEditor
               question={question}
@@ -117,5 +109,3 @@ export function QuestionScreen({ question }: { question: Question }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ wholeBar: { flexGrow: 1 } });

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
+import { MainAction } from '@/components/ui/MainAction';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { space } from '@/constants/theme';
@@ -35,20 +36,17 @@ export function ChronicScreen() {
   const query = useCardPageQuery({ ...CHRONIC_LIST, offset: 0, limit }, useWhileFocused());
   const count = useHeld(query.data?.total);
 
+  const reviewAll = {
+    icon: 'play',
+    label: t('report.chronic.reviewAll'),
+    onPress: () => startReview({ kind: 'matching', ...CHRONIC_LIST }),
+  } as const;
   const header = (
     <ScreenHeader
       title={t('today.chronic')}
       subtitle={count ? t('common.questions', { count }) : undefined}
     >
-      {count ? (
-        <Button
-          variant="primary"
-          pill
-          icon="play"
-          label={t('report.chronic.reviewAll')}
-          onPress={() => startReview({ kind: 'matching', ...CHRONIC_LIST })}
-        />
-      ) : null}
+      {count ? <MainAction place="header" {...reviewAll} /> : null}
     </ScreenHeader>
   );
   const intro = (
@@ -67,7 +65,11 @@ export function ChronicScreen() {
   );
 
   return (
-    <Screen header={header} scroll="none">
+    <Screen
+      header={header}
+      scroll="none"
+      footer={count ? <MainAction place="footer" {...reviewAll} /> : null}
+    >
       <Loaded query={query}>
         {({ cards, total }) =>
           total === 0 ? (

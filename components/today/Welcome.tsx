@@ -26,10 +26,13 @@ const GROVE = [
 /** Today, before the first question. */
 export function Welcome() {
   const { t } = useTranslation();
-  const { isPhone } = useWindowSize();
+  const { height, isPhone, isNarrow } = useWindowSize();
   return (
     <View style={styles.welcome}>
-      <ForestPicture trees={GROVE} style={styles.picture} />
+      <ForestPicture
+        trees={GROVE}
+        style={[styles.picture, { height: Math.min(330, height * (isPhone ? 0.24 : 0.4)) }]}
+      />
       <AppText variant={isPhone ? 'strong' : 'title'} role="heading" centered>
         {t('today.empty.title')}
       </AppText>
@@ -41,7 +44,7 @@ export function Welcome() {
       >
         {t('today.empty.message')}
       </AppText>
-      <View style={[styles.actions, !isPhone && styles.inRow]}>
+      <View style={[styles.actions, !isNarrow && styles.inRow]}>
         <Button
           variant="primary"
           icon="camera"
@@ -67,7 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.md,
   },
-  picture: { width: '100%', aspectRatio: 2.3, marginBottom: space.xl },
+  picture: { width: '100%', marginBottom: space.md },
   notice: { alignSelf: 'stretch' },
   message: { maxWidth: 520 },
   actions: { gap: space.md, marginVertical: space.lg },

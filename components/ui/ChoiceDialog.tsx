@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, size } from '@/constants/theme';
 import { fold } from '@/lib/search/search-text';
 
+import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -26,9 +27,8 @@ interface Props<Value> {
 export function ChoiceDialog<Value>({ title, options, value, onChoose, onClose }: Props<Value>) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const shown = options
-    .filter(({ label }) => fold(label).includes(fold(typed)))
-    .slice(0, MOST_SHOWN);
+  const matching = options.filter(({ label }) => fold(label).includes(fold(typed)));
+  const hidden = matching.length - MOST_SHOWN;
   return (
     <Dialog
       title={title}
@@ -45,7 +45,7 @@ export function ChoiceDialog<Value>({ title, options, value, onChoose, onClose }
         />
       )}
       <View role="radiogroup" aria-label={title}>
-        {shown.map((option) => (
+        {matching.slice(0, MOST_SHOWN).map((option) => (
           <ListRow
             key={`${typeof option.value} ${option.value}`}
             role="radio"
@@ -58,6 +58,11 @@ export function ChoiceDialog<Value>({ title, options, value, onChoose, onClose }
           </ListRow>
         ))}
       </View>
+      {(matching.length === 0 || hidden > 0) && (
+        <AppText variant="small" color="textMuted" centered>
+          {hidden > 0 ? t('common.moreInList', { hidden }) : t('common.noneInList')}
+        </AppText>
+      )}
     </Dialog>
   );
 }

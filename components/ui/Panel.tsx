@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   compact: { padding: COMPACT_PADDING },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -25,7 +25,11 @@ export const IS_CARD_PHOTO = and(eq(photos.questionId, questions.id), eq(photos.
 /** In the order of `ids`, without those that are gone. */
 export async function readCards(db: Db, ids: readonly string[]): Promise<Card[]> {
   if (ids.length === 0) return [];
-  const cards = await db.select(CARD_COLUMNS).from(questions).leftJoin(photos, IS_CARD_PHOTO).where(among(questions.id, ids));
+  const cards = await db
+    .select(CARD_COLUMNS)
+    .from(questions)
+    .leftJoin(photos, IS_CARD_PHOTO)
+    .where(among(questions.id, ids));
   const byId = new Map(cards.map((card) => [card.id, card]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
