@@ -8,7 +8,7 @@ import { getOverview } from '@/services/today/overview';
 
 import { api, run } from './api';
 
-export const progressApi = api.injectEndpoints({
+const progressApi = api.injectEndpoints({
   endpoints: (build) => ({
     overview: build.query({ queryFn: run(getOverview), providesTags: ['Questions', 'Settings'] }),
     questionsOnDay: build.query({ queryFn: run(questionsOnDay), providesTags: ['Questions'] }),

@@ -6,7 +6,7 @@ import { AiActions } from '@/components/ai/AiActions';
 import { AiPanel } from '@/components/ai/AiPanel';
 import { SessionHistory } from '@/components/history/SessionHistory';
 import { BelowFold } from '@/components/ui/BelowFold';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Columns, useHasTwoColumns } from '@/components/ui/Columns';
 import { MainAction } from '@/components/ui/MainAction';
 import { Screen } from '@/components/ui/Screen';

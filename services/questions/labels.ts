@@ -11,7 +11,7 @@ export interface Label {
 }
 
 /** Most used first. */
-export function readTags(db: Db): Promise<Label[]> {
+function readTags(db: Db): Promise<Label[]> {
   const uses = sql<number>`(select count(*) from question_tags where tag_key = tags.key)`.as(
     'uses',
   );
