@@ -5,12 +5,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Loading } from '@/components/ui/Loaded';
 import { colors, space } from '@/constants/theme';
+import { useApp } from '@/hooks/useApp';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useToast } from '@/hooks/useToast';
 import { printsEitherWay, type Solution } from '@/lib/paper/content';
 import type { LaidOutPaper } from '@/lib/paper/documents';
 import { toggled } from '@/lib/paper/draft';
-import { PAGE, PAGE_SIZES } from '@/lib/paper/page';
+import { contentWidth, PAGE, PAGE_SIZES } from '@/lib/paper/page';
 import type { Page, Placed } from '@/lib/paper/paginate';
 import { layOutPaper } from '@/services/printing/print-jobs';
 
@@ -22,26 +23,37 @@ import { SourceSwitch } from './SourceSwitch';
 
 export const PaperPreview = memo(function PaperPreview({ draft, questions, onChange }: DraftProps) {
   const { t } = useTranslation();
+  const app = useApp();
   const { showError } = useToast();
   const [room, measure] = useMeasuredSize();
   const [paper, setPaper] = useState<LaidOutPaper>();
 
   useEffect(() => {
     let isCurrent = true;
-    layOutPaper(draft, questions).then((laidOut) => isCurrent && setPaper(laidOut), showError);
+    layOutPaper(app, draft, questions).then((laidOut) => isCurrent && setPaper(laidOut), showError);
     return () => void (isCurrent = false);
-  }, [draft, questions, showError]);
+  }, [app, draft, questions, showError]);
 
   const { pages = [], solutions = [] } = paper ?? {};
   const scale = (room?.width ?? 0) / PAGE_SIZES[draft.layout.pageSize].width;
   const margin = PAGE.margin * scale;
+
+  // How many pages the answers take is known only once they are printed.
+  const outOf = solutions.length > 0 ? '' : ` / ${pages.length}`;
 
   function renderControl(placed: Placed) {
     const canSwitch = questions.some(
       (question) => question.id === placed.id && printsEitherWay(question),
     );
     const toggle = () => onChange({ photoIds: toggled(draft.photoIds, placed.id) });
-    return <SourceSwitch question={placed} onSwitch={canSwitch ? toggle : undefined} />;
+    const width = contentWidth(draft.layout.pageSize, placed.columns) * scale;
+    return (
+      <SourceSwitch
+        question={placed}
+        columnWidth={width}
+        onSwitch={canSwitch ? toggle : undefined}
+      />
+    );
   }
 
   const caption = (text: ReactNode) => (
@@ -58,7 +70,7 @@ export const PaperPreview = memo(function PaperPreview({ draft, questions, onCha
         )}
         <PreviewPage page={page} scale={scale} renderControl={renderControl} />
       </View>
-      {caption(page.runsOn ? t('paper.preview.runsOn') : `${index + 1} / ${pages.length}`)}
+      {caption(page.runsOn ? t('paper.preview.runsOn') : `${index + 1}${outOf}`)}
     </View>
   );
 
@@ -89,7 +101,7 @@ export const PaperPreview = memo(function PaperPreview({ draft, questions, onCha
           maxToRenderPerBatch={2}
           windowSize={3}
           renderItem={({ item, index }) =>
-            'columns' in item ? renderPage(item, index) : renderSolution(item, index - pages.length)
+            'bands' in item ? renderPage(item, index) : renderSolution(item, index - pages.length)
           }
         />
       ) : (

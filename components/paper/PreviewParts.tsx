@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 
@@ -8,7 +9,6 @@ import { colors } from '@/constants/theme';
 import type { Content } from '@/lib/paper/content';
 import { BLANKS, PAGE } from '@/lib/paper/page';
 import { METRICS } from '@/lib/text/measure';
-import type { ReactNode } from 'react';
 
 /** The screen's points for each point of paper. */
 export interface Scaled {

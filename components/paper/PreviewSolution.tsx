@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 import { contentsOf, partLabel, SOLUTION_PARTS, type Solution } from '@/lib/paper/content';
+import { PAGE } from '@/lib/paper/page';
 
 import { Numbered, PreviewContent, Printed, type Scaled } from './PreviewParts';
 
@@ -18,7 +19,7 @@ export function PreviewSolution({
     </Printed>
   );
   return (
-    <View style={[number > 1 && styles.ruled, { paddingVertical: 10 * scale }]}>
+    <View style={[number > 1 && styles.ruled, { paddingVertical: PAGE.entryPadding * scale }]}>
       <Numbered number={number} scale={scale}>
         {contentsOf(solution).length === 0 && label(t('paper.sheet.noSolution'))}
         {SOLUTION_PARTS.map((part) => {

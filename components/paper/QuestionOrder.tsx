@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
@@ -9,7 +10,6 @@ import { Icon } from '@/components/ui/Icon';
 import { colors, radius, size, space } from '@/constants/theme';
 import { moved, shuffled } from '@/lib/paper/draft';
 import type { Question } from '@/services/questions/read-question';
-import { memo } from 'react';
 
 import type { DraftProps } from './PaperOptions';
 

@@ -2,37 +2,53 @@ import type { Size } from '@/lib/geometry/shapes';
 import type { Photo } from '@/lib/photos/photo';
 import type { TextSource } from '@/lib/questions/kinds';
 
+/** `typeSize` is the height of its letters as a share of its width, where that is known. */
+export type PrintablePhoto = Photo & { typeSize?: number | null };
+
 /** What printing needs of a question. Its title and tags would give the answer away. */
 export interface Printable {
   id: string;
   text: string;
   textSource: TextSource;
   needsFigure: boolean;
-  photo: Photo | null;
+  photo: PrintablePhoto | null;
   answer: string;
   note: string;
   explanationText: string;
   explanationSource: TextSource;
-  explanationPhoto: Photo | null;
+  explanationPhoto: PrintablePhoto | null;
 }
 
 /** Sizes are in points. */
-export type PictureContent = { kind: 'picture'; photo: Photo } & Size;
+export type PictureContent = { kind: 'picture'; photo: PrintablePhoto } & Size;
 type TextContent = { kind: 'text'; text: string; width: number; fontSize: number; byAi: boolean };
 export type Content = PictureContent | TextContent;
 
 /** Where a text or a picture is to go, and the size of the type there. */
 export type Room = Size & { fontSize: number };
 
+/** The height of a photo's letters that matches the type around it, and the least that reads. */
+const LETTERS = { usual: 8, smallest: 5 };
+/** A figure can pass for one large letter, so no picture is shrunk below this for its letters. */
+const NARROWEST_PICTURE = 230;
+/** For a picture without letters to go by. */
+const USUAL_PICTURE = 340;
 /** A small crop is enlarged no further than to this many dots an inch. */
-const COARSEST_DPI = 170;
-/** Wider than this, a photographed question is far larger than the type around it. */
-const WIDEST_PICTURE = 400;
+const COARSEST_DPI = 110;
 
-function picture(photo: Photo, room: Room): PictureContent {
-  const width = Math.min(room.width, WIDEST_PICTURE);
+function picture(photo: PrintablePhoto, room: Room): PictureContent {
+  const { typeSize } = photo;
+  const wanted = typeSize ? Math.max(NARROWEST_PICTURE, LETTERS.usual / typeSize) : USUAL_PICTURE;
+  const width = Math.min(room.width, wanted);
   const scale = Math.min(72 / COARSEST_DPI, width / photo.width, room.height / photo.height);
   return { kind: 'picture', photo, width: photo.width * scale, height: photo.height * scale };
+}
+
+/** Whether it is a picture that the room's width has shrunk until it is hard to read. */
+export function isCramped(content: Content, room: Room): boolean {
+  if (content.kind !== 'picture' || !content.photo.typeSize) return false;
+  const fillsWidth = content.width > room.width - 1;
+  return fillsWidth && content.width * content.photo.typeSize < LETTERS.smallest;
 }
 
 const typed = (text: string, { width, fontSize }: Room, source?: TextSource): TextContent => ({

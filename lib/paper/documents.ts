@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 
 import { partLabel, SOLUTION_PARTS, type Content, type Solution } from './content';
 import type { PaperLayout } from './layout';
-import { BLANKS, SPACE_RANGE } from './page';
-import { questionsOn, type Page, type Placed } from './paginate';
+import { BLANKS, PAGE, SPACE_RANGE } from './page';
+import { questionsOn, type Band, type Page, type Placed } from './paginate';
 import { printCss } from './print-css';
 
 /** What every printed document is set with. */
@@ -26,6 +26,8 @@ export interface LaidOutPaper {
 export interface LastLookEntry {
   question: Content;
   solution: Solution;
+  /** A photo of it needs the page's width, so the solution goes underneath. */
+  isStacked: boolean;
 }
 
 /** Whatever a text holds, the page can load nothing and run nothing. */
@@ -41,6 +43,8 @@ const wholeDocument = ({ title, pageSize, language }: Press, body: string) =>
 
 const numbered = (number: number, html: string, variant = '') =>
   `<div class="numbered ${variant}"><b>${number}.</b><div>${html}</div></div>`;
+
+const column = (html: string) => `<div class="column">${html}</div>`;
 
 const variantFor = ({ kind }: Content) => (kind === 'picture' ? 'pictured' : '');
 
@@ -64,16 +68,25 @@ function headerHtml({ title, t }: Press, count: number): string {
   return `<header><h1>${escapeHtml(title)}</h1><div class="fields">${size}${fields.join('')}</div></header>`;
 }
 
-function pageHtml({ draw }: Press, { columns, height, runsOn }: Page): string {
-  function questionHtml({ number, content, space }: Placed) {
-    const range = `min-height:${pt(space * SPACE_RANGE.least)};max-height:${pt(space * SPACE_RANGE.most)}`;
-    return `${numbered(number, draw(content), variantFor(content))}<div class="space" style="${range}"></div>`;
-  }
-  const html = columns.map(
-    (column) => `<div class="column">${column.map(questionHtml).join('')}</div>`,
+function questionHtml({ draw }: Press, { number, content, space }: Placed): string {
+  const range = `min-height:${pt(space * SPACE_RANGE.least)};max-height:${pt(space * SPACE_RANGE.most)}`;
+  return `${numbered(number, draw(content), variantFor(content))}<div class="space" style="${range}"></div>`;
+}
+
+function bandHtml(press: Press, { columns, height }: Band): string {
+  const html = columns.map((placed) =>
+    column(placed.map((one) => questionHtml(press, one)).join('')),
   );
-  const kind = runsOn ? 'class="page runs-on"' : `class="page" style="min-height:${pt(height)}"`;
-  return `<section ${kind}>${html.join('')}</section>`;
+  return `<div class="band" style="min-height:${pt(height - PAGE.gap)}">${html.join('')}</div>`;
+}
+
+function pageHtml(press: Press, page: Page): string {
+  if (page.runsOn) {
+    const html = questionsOn([page]).map((question) => questionHtml(press, question));
+    return `<section class="page runs-on">${html.join('')}</section>`;
+  }
+  const html = page.bands.map((band) => bandHtml(press, band));
+  return `<section class="page" style="min-height:${pt(page.height)}">${html.join('')}</section>`;
 }
 
 function solutionsHtml(press: Press, solutions: readonly Solution[]): string {
@@ -97,11 +110,13 @@ export function paperHtml(press: Press, { pages, solutions }: LaidOutPaper): str
 
 /** Each question beside its solution, so that a fold down the middle hides the answers. */
 export function lastLookHtml(press: Press, entries: readonly LastLookEntry[]): string {
-  const rows = entries.map(
-    ({ question, solution }, index) =>
-      `<div class="entry halves"><div class="column">${numbered(index + 1, press.draw(question), variantFor(question))}</div>` +
-      `<div class="column">${solutionHtml(press, solution)}</div></div>`,
-  );
+  const rows = entries.map(({ question, solution, isStacked }, index) => {
+    const asked = numbered(index + 1, press.draw(question), variantFor(question));
+    const answered = solutionHtml(press, solution);
+    return isStacked
+      ? `<div class="entry">${asked}<div class="beneath">${answered}</div></div>`
+      : `<div class="entry halves">${column(asked)}${column(answered)}</div>`;
+  });
   const lead = escapeHtml(press.t('paper.lastLook.lead', { count: entries.length }));
   const header = `<header><h1>${escapeHtml(press.title)}</h1><p>${lead}</p></header>`;
   return wholeDocument(press, header + rows.join(''));

@@ -14,6 +14,8 @@ export const PAGE = {
   indent: 22,
   /** Under the header, and at least this between questions. */
   gap: 16,
+  /** Above and below each entry in a list of answers. */
+  entryPadding: 6,
 } as const;
 
 export const PAGE_SIZES: Record<PaperLayout['pageSize'], Size> = {

@@ -17,9 +17,10 @@ function pagesOf(questions, layout) {
 
 it('keeps the order, overfills no column and stretches no photo', () => {
   const side = fc.integer({ min: 30, max: 2000 });
+  const typeSize = fc.constantFrom(null, 0.01, 0.02, 0.03, 0.2);
   const question = fc.oneof(
     fc.integer({ min: 1, max: 70 }).map(lines),
-    fc.record({ text: fc.constant(''), photo: fc.record({ width: side, height: side }) }),
+    fc.record({ text: fc.constant(''), photo: fc.record({ width: side, height: side, typeSize }) }),
   );
   const layout = fc.record({
     pageSize: fc.constantFrom('a4', 'letter'),
@@ -33,15 +34,22 @@ it('keeps the order, overfills no column and stretches no photo', () => {
       (questions, chosen) => {
         const pages = pagesOf(questions, chosen);
         expect(questionsOn(pages).map(({ id }) => id)).toEqual(questions.map((_, id) => id));
-        for (const { columns, height, runsOn } of pages) {
-          expect(columns[0].length).toBeGreaterThan(0);
-          for (const column of columns) {
-            const used = column.reduce((sum, placed) => sum + placed.height + placed.space, 0);
-            expect(runsOn ? column.length === 1 : used <= height + 0.01).toBe(true);
+        for (const page of pages) {
+          const usedBy = (column) =>
+            column.reduce((sum, { height, space }) => sum + height + space, 0);
+          let used = 0;
+          for (const { columns } of page.bands) {
+            expect(columns[0].length).toBeGreaterThan(0);
+            used += Math.max(...columns.map(usedBy));
           }
+          expect(page.runsOn ? questionsOn([page]).length === 1 : used <= page.height + 0.01).toBe(
+            true,
+          );
         }
-        for (const { content } of questionsOn(pages).filter((placed) => placed.content.photo)) {
-          expect(content.width).toBeLessThan(contentWidth(chosen.pageSize, chosen.columns) + 0.01);
+        for (const { content, columns } of questionsOn(pages).filter(
+          (placed) => placed.content.photo,
+        )) {
+          expect(content.width).toBeLessThan(contentWidth(chosen.pageSize, columns) + 0.01);
           expect(content.width / content.height).toBeCloseTo(
             content.photo.width / content.photo.height,
           );
@@ -56,13 +64,31 @@ it('tries the full width and smaller type before it lets a question run on', () 
   const passage = { text: 'word '.repeat(500), photo: null };
   const pages = pagesOf([passage, lines(45), lines(60), lines(1)], { columns: 2 });
   expect(
-    pages.map(({ columns, runsOn }) => [columns.length, columns[0][0].content.fontSize, runsOn]),
+    pages.map(({ bands: [{ columns }], runsOn }) => [
+      columns.length,
+      columns[0][0].content.fontSize,
+      runsOn,
+    ]),
   ).toEqual([
     [1, 10.5, false],
     [1, 8.5, false],
     [1, 10.5, true],
     [2, 10.5, false],
   ]);
+});
+
+it('prints each photo with letters of one size, across the columns if it has to', () => {
+  const photo = (typeSize) => ({ text: '', photo: { width: 2000, height: 500, typeSize } });
+  const questions = [photo(0.03), photo(0.025), photo(0.02), lines(1)];
+  const widths = questionsOn(pagesOf(questions)).map(({ content }) => Math.round(content.width));
+  expect(widths).toEqual([267, 320, 400, 489]);
+
+  const [page, ...others] = pagesOf(questions, { columns: 2 });
+  const numbers = page.bands.map(({ columns }) =>
+    columns.map((all) => all.map(({ number }) => number)),
+  );
+  expect(numbers).toEqual([[[1], [2]], [[3]], [[4], []]]);
+  expect(others).toEqual([]);
 });
 
 it.each([

@@ -1,7 +1,9 @@
+import { clamp } from '@/lib/geometry/shapes';
+import { sum } from '@/lib/layout/statistics';
 import { estimateHeight } from '@/lib/text/measure';
 import { parseText } from '@/lib/text/parse-text';
 
-import { questionContent, type Content, type Printable } from './content';
+import { isCramped, questionContent, type Content, type Printable } from './content';
 import type { PaperDraft } from './draft';
 import { ANSWER_SPACES, bodyHeight, contentWidth, PAGE } from './page';
 
@@ -9,7 +11,7 @@ export interface Measured {
   id: string;
   content: Content;
   height: number;
-  /** Of the page that it needs. */
+  /** How many questions of its width fit side by side. */
   columns: number;
 }
 
@@ -19,8 +21,14 @@ export interface Placed extends Measured {
   space: number;
 }
 
-export interface Page {
+/** A stretch of a page with one number of columns. */
+export interface Band {
   columns: Placed[][];
+  height: number;
+}
+
+export interface Page {
+  bands: Band[];
   /** What is left for questions under any header. */
   height: number;
   /** Its one question is too tall for it, and runs on. */
@@ -28,7 +36,7 @@ export interface Page {
 }
 
 export const questionsOn = (pages: readonly Page[]): Placed[] =>
-  pages.flatMap(({ columns }) => columns.flat());
+  pages.flatMap(({ bands }) => bands.flatMap(({ columns }) => columns.flat()));
 
 const SMALLER_TYPE = [9.5, 8.5];
 
@@ -48,46 +56,84 @@ const heightOf = (content: Content): number =>
     ? content.height
     : estimateHeight(parseText(content.text), content.width / content.fontSize) * content.fontSize;
 
-/** A text that is too tall for its column is given the page's width, and then smaller type. */
+/**
+ * A photo that is too small to read in its column is given the page's width. So is a text that is
+ * too tall for it, and then smaller type.
+ */
 export function measureQuestion(question: Printable, setup: Setup): Measured {
   const { id } = question;
+  const { layout, photoIds } = setup;
   const tallest = firstPageHeight(setup) - ANSWER_SPACES.small;
-  function measure(columns: number, fontSize: number): Measured {
-    const room = { width: contentWidth(setup.layout.pageSize, columns), height: tallest, fontSize };
-    const content = questionContent(question, setup.photoIds.includes(id), room);
-    return { id, content, height: heightOf(content), columns };
+  function measure(columns: number, fontSize: number) {
+    const room = { width: contentWidth(layout.pageSize, columns), height: tallest, fontSize };
+    const content = questionContent(question, photoIds.includes(id), room);
+    const height = heightOf(content);
+    const fits = content.kind === 'picture' ? !isCramped(content, room) : height <= tallest;
+    return { id, content, height, columns, fits };
   }
 
-  const usual = measure(setup.layout.columns, PAGE.fontSize);
-  if (usual.content.kind === 'picture' || usual.height <= tallest) return usual;
+  const usual = measure(layout.columns, PAGE.fontSize);
+  if (usual.fits) return usual;
   const wide = measure(1, PAGE.fontSize);
   const attempts = [wide, ...SMALLER_TYPE.map((fontSize) => measure(1, fontSize))];
-  return attempts.find(({ height }) => height <= tallest) ?? wide;
+  return attempts.find(({ fits }) => fits) ?? wide;
+}
+
+/** A question that has only full-width neighbours would stand beside an empty column. */
+export function standsAlone(measured: readonly Measured[], index: number): boolean {
+  const neighbours = [index - 1, index + 1].flatMap((at) => measured[at] ?? []);
+  const isNarrow = measured[index]?.columns === 2;
+  return isNarrow && neighbours.length > 0 && neighbours.every(({ columns }) => columns === 1);
+}
+
+const bandOf = (columns: Placed[][]): Band => ({
+  columns,
+  height: Math.max(
+    ...columns.map((column) => sum(column.map(({ height, space }) => height + space))),
+  ),
+});
+
+/** The questions in two columns that are as even as they can be, and fuller on the left in a tie. */
+const evenColumns = (questions: Placed[]): Band =>
+  questions
+    .map((_, last) => bandOf([questions.slice(0, last + 1), questions.slice(last + 1)]))
+    .reduce((best, band) => (band.height <= best.height ? band : best));
+
+/** The bands with one more question at their end. */
+function withQuestion(bands: readonly Band[], question: Placed): Band[] {
+  const last = bands.at(-1);
+  const joinsLast = last?.columns.length === question.columns;
+  const together = joinsLast ? [...last.columns.flat(), question] : [question];
+  const band = question.columns === 1 ? bandOf([together]) : evenColumns(together);
+  return [...(joinsLast ? bands.slice(0, -1) : bands), band];
 }
 
 /**
- * Deals questions down each column in turn, and splits none. It is not left to the browser,
- * because WebKit prints no CSS columns, and because the preview is to show the same pages.
+ * Fills each page in turn, and splits no question. It is not left to the browser, because WebKit
+ * prints no CSS columns, and because the preview is to show the same pages.
  */
 export function paginate(questions: readonly Measured[], setup: Setup): Page[] {
   const wanted = ANSWER_SPACES[setup.layout.answerSpace];
   const pages: Page[] = [];
-  let [column, free] = [0, 0];
 
   questions.forEach((question, index) => {
-    let page = pages.at(-1);
-    const fits = question.height + wanted <= free;
-    if (page?.columns.length !== question.columns || (!fits && column + 1 === question.columns)) {
-      const height = page ? bodyHeight(setup.layout.pageSize) : firstPageHeight(setup);
-      const columns = Array.from({ length: question.columns }, (): Placed[] => []);
-      pages.push((page = { columns, height, runsOn: question.height > height }));
-      [column, free] = [0, height];
-    } else if (!fits) {
-      [column, free] = [column + 1, page.height];
+    const placedOn = (pageHeight: number): Placed => ({
+      ...question,
+      number: index + 1,
+      space: clamp(Math.floor(pageHeight - question.height), 0, wanted),
+    });
+    const page = pages.at(-1);
+    const bands = page && withQuestion(page.bands, placedOn(page.height));
+    if (bands && sum(bands.map(({ height }) => height)) <= page.height) {
+      page.bands = bands;
+      return;
     }
-    const space = Math.max(0, Math.min(wanted, free - question.height));
-    page.columns[column]?.push({ ...question, number: index + 1, space });
-    free -= question.height + space;
+    const height = page ? bodyHeight(setup.layout.pageSize) : firstPageHeight(setup);
+    pages.push({
+      bands: withQuestion([], placedOn(height)),
+      height,
+      runsOn: question.height > height,
+    });
   });
   return pages;
 }

@@ -30,26 +30,29 @@ header p { margin: 0 0 6pt; text-align: center; }
 .fields > :first-child { margin-right: auto; }
 .blank { display: inline-block; margin-left: 4pt; border-bottom: ${RULE}; vertical-align: -2pt; }
 
-.page { display: flex; }
+.page { display: flex; flex-direction: column; }
+.band { display: flex; margin-bottom: ${PAGE.gap}pt; }
+.band:last-child { flex-grow: 1; margin-bottom: 0; }
 .page + .page, .solutions { break-before: page; }
 .column { display: flex; flex: 1; flex-direction: column; min-width: 0; }
 .column:not(:last-child) { padding-right: ${PAGE.columnGap / 2}pt; border-right: ${RULE}; }
 .column + .column { padding-left: ${PAGE.columnGap / 2}pt; }
 .space { flex: 1; }
 /* Space that ran over the foot of a page would make a blank one. */
-.space:last-child { min-height: 0 !important; }
+.band:last-child .space:last-child, .runs-on .space { min-height: 0 !important; }
 .numbered { display: flex; align-items: baseline; break-inside: avoid; }
 .numbered > b { flex: none; width: ${PAGE.indent}pt; font-size: 1.15em; line-height: 1.3; }
 .numbered > div { flex: 1; min-width: 0; }
 .numbered.pictured { align-items: flex-start; }
-.runs-on, .runs-on .column { display: block; }
+.runs-on { display: block; }
 .runs-on .numbered { break-inside: auto; }
 img { display: block; }
 
-.entry { padding: 10pt 0; break-inside: avoid; }
+.entry { padding: ${PAGE.entryPadding}pt 0; break-inside: avoid; }
 header + .entry { padding-top: 0; break-inside: auto; }
 .entry + .entry { border-top: ${RULE}; }
 .entry:last-child { padding-bottom: 0; }
+.beneath { margin: ${PAGE.entryPadding}pt 0 0 ${PAGE.indent}pt; }
 .halves { display: flex; }
 .halves > .column:first-child { border-right-style: dashed; }
 .part + .part { margin-top: 5pt; }

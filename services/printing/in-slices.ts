@@ -3,7 +3,7 @@ const SLICE_MS = 30;
 /** `map` for slow work such as typesetting. It pauses often enough for touches to be answered. */
 export async function mapInSlices<In, Out>(
   entries: readonly In[],
-  work: (entry: In) => Out,
+  work: (entry: In) => Out | Promise<Out>,
 ): Promise<Out[]> {
   const results: Out[] = [];
   let sliceStart = performance.now();
@@ -12,7 +12,7 @@ export async function mapInSlices<In, Out>(
       await new Promise((resolve) => setTimeout(resolve));
       sliceStart = performance.now();
     }
-    results.push(work(entry));
+    results.push(await work(entry));
   }
   return results;
 }

@@ -1,15 +1,29 @@
 import { AppError } from '@/lib/errors/app-error';
-import { contentsOf, questionContent, solutionOf, type Printable } from '@/lib/paper/content';
-import { lastLookHtml, paperHtml, type LaidOutPaper, type Press } from '@/lib/paper/documents';
+import {
+  contentsOf,
+  isCramped,
+  questionContent,
+  solutionOf,
+  type Printable,
+  type Room,
+} from '@/lib/paper/content';
+import {
+  lastLookHtml,
+  paperHtml,
+  type LaidOutPaper,
+  type LastLookEntry,
+  type Press,
+} from '@/lib/paper/documents';
 import type { PaperDraft } from '@/lib/paper/draft';
 import { bodyHeight, contentWidth, PAGE, PAGE_SIZES } from '@/lib/paper/page';
-import { measureQuestion, paginate, questionsOn } from '@/lib/paper/paginate';
+import { measureQuestion, paginate, questionsOn, standsAlone } from '@/lib/paper/paginate';
 import type { AppContext } from '@/services/context';
 import { lastLookQuestions, pickedQuestions } from '@/services/papers/picks';
 
 import { drawContents, type OnProgress } from './draw-contents';
 import { mapInSlices } from './in-slices';
 import type { PrintJob } from './printer';
+import { withTypeSizes } from './type-sizes';
 
 /** The share of a page that a picture in a list may take, leaving room for a heading or a note. */
 const TALLEST_ENTRY = 0.7;
@@ -33,16 +47,22 @@ const jobOf = ({ title, pageSize }: Press, html: string): PrintJob => ({
 
 /** The pages that the preview shows and the printer prints. `questions` are in their order. */
 export async function layOutPaper(
+  app: AppContext,
   draft: PaperDraft,
   questions: readonly Printable[],
 ): Promise<LaidOutPaper> {
   const { layout, photoIds } = draft;
-  const measured = await mapInSlices(questions, (question) => measureQuestion(question, draft));
+  const sized = await mapInSlices(questions, (question) => withTypeSizes(app, question));
+  const measured = await mapInSlices(sized, (question) => measureQuestion(question, draft));
+  const inOneColumn: PaperDraft = { ...draft, layout: { ...layout, columns: 1 } };
+  sized.forEach((question, index) => {
+    if (standsAlone(measured, index)) measured[index] = measureQuestion(question, inOneColumn);
+  });
   const room = entryRoom(layout.pageSize, 1);
   return {
     pages: paginate(measured, draft),
     solutions: layout.withAnswers
-      ? questions.map((question) => solutionOf(question, photoIds.includes(question.id), room))
+      ? sized.map((question) => solutionOf(question, photoIds.includes(question.id), room))
       : [],
   };
 }
@@ -52,7 +72,7 @@ export async function paperJob(
   draft: PaperDraft,
   { onProgress, ...wording }: JobOptions,
 ): Promise<PrintJob> {
-  const paper = await layOutPaper(draft, await pickedQuestions(app, draft.questionIds));
+  const paper = await layOutPaper(app, draft, await pickedQuestions(app, draft.questionIds));
   const solutions = paper.solutions.map(contentsOf);
   const contents = questionsOn(paper.pages).map(({ content }, at) => [
     content,
@@ -63,16 +83,29 @@ export async function paperJob(
   return jobOf(press, paperHtml(press, paper));
 }
 
+function lastLookEntry(
+  printable: Printable,
+  pageSize: Press['pageSize'],
+  asPhotos: boolean,
+): LastLookEntry {
+  const within = (room: Room) => ({
+    question: questionContent(printable, asPhotos, room),
+    solution: solutionOf(printable, asPhotos, room),
+  });
+  const half = entryRoom(pageSize, 2);
+  const { question, solution } = within(half);
+  const isStacked = [question, ...contentsOf(solution)].some((content) => isCramped(content, half));
+  return { ...within(isStacked ? entryRoom(pageSize, 1) : half), isStacked };
+}
+
 export async function lastLookJob(
   app: AppContext,
   { pageSize, asPhotos }: Pick<Press, 'pageSize'> & { asPhotos: boolean },
   { onProgress, ...wording }: JobOptions,
 ): Promise<PrintJob> {
-  const room = entryRoom(pageSize, 2);
-  const entries = (await lastLookQuestions(app)).map((question) => ({
-    question: questionContent(question, asPhotos, room),
-    solution: solutionOf(question, asPhotos, room),
-  }));
+  const entries = await mapInSlices(await lastLookQuestions(app), async (question) =>
+    lastLookEntry(await withTypeSizes(app, question), pageSize, asPhotos),
+  );
   if (entries.length === 0) throw new AppError('paper.lastLook.nothing');
   const contents = entries.map(({ question, solution }) => [question, ...contentsOf(solution)]);
   const draw = await drawContents(app, contents, onProgress);
