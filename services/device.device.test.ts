@@ -28,6 +28,14 @@ test('files are written, copied in, listed, measured and removed by relative pat
   await expect(deviceFiles.read('drafts/two.jpg')).rejects.toThrow();
 });
 
+test('a write that stops short is a full disk', async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (bytes) {
+    write.call(this, bytes.slice(0, -1));
+  });
+  await expect(deviceFiles.write('cut.jpg', Uint8Array.of(1, 2))).rejects.toThrow('diskFull');
+});
+
 test('a database returns rows as arrays, outlives its connection, and can be removed', async () => {
   const first = await deviceDatabases.open('test.db');
   await first.execute('create table t (a, b)');

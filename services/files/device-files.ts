@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { AppError } from '@/lib/errors/app-error';
+
 import type { FileStore } from './file-store';
 
 const uri = (path: string) => Paths.join(Paths.document, path);
@@ -17,7 +19,12 @@ function fileInItsFolder(path: string): File {
  */
 export const deviceFiles: FileStore = {
   uri,
-  write: async (path, bytes) => fileInItsFolder(path).write(bytes),
+  async write(path, bytes) {
+    const file = fileInItsFolder(path);
+    file.write(bytes);
+    // When the disk fills partway, Android writes what fits and reports nothing.
+    if (file.size < bytes.length) throw new AppError('common.errors.diskFull');
+  },
   read: async (path) => new File(uri(path)).bytes(),
   copyIn: async (source, path) => new File(source).copy(fileInItsFolder(path), { overwrite: true }),
   remove: (path) => deleteAsync(uri(path), { idempotent: true }),
