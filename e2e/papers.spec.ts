@@ -76,14 +76,18 @@ test('a paper holds 40 questions, in an order of the learner’s choosing', asyn
   const order = () => button(rows, /Move up/).evaluateAll((all) => all.map((up) => up.ariaLabel));
   const [a, b, c] = await order();
 
-  await shown(page, 'drag-handle').first().hover();
-  const target = await shown(page, 'drag-handle').last().boundingBox();
-  await page.mouse.down();
+  // A row takes no drag until the list has measured itself, so the whole gesture is retried.
   await expect(async () => {
+    await page.mouse.up();
+    const dragged = rows.filter({ has: button(page, a) });
+    await dragged.getByTestId('drag-handle').hover();
+    const target = await shown(page, 'drag-handle').last().boundingBox();
+    await page.mouse.down();
     await page.mouse.move(target.x + 22, target.y + 30, { steps: 60 });
-    const [first, last] = [await rows.first().boundingBox(), await rows.last().boundingBox()];
-    expect(first.y).toBeGreaterThan(last.y + 40);
-  }).toPass({ timeout: 10_000 });
+    const other = rows.filter({ has: button(page, c) });
+    const lead = async () => (await dragged.boundingBox()).y - (await other.boundingBox()).y;
+    await expect.poll(lead, { timeout: 3000 }).toBeGreaterThan(40);
+  }).toPass({ timeout: 45_000 });
   await page.mouse.up();
   await expect.poll(order).toEqual([b, c, a]);
   await button(page, c).click();

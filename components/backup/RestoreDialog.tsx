@@ -31,11 +31,11 @@ export function RestoreDialog({ createdAt, backup, current, answer }: PendingOff
         },
       ]}
     >
+      <AppText variant="small">{t(`backup.restore.${replaced ? 'replaces' : harmless}`)}</AppText>
       <View style={styles.sides}>
         <Side title={t('backup.restore.inBackup')} holdings={backup} />
         {replaced && <Side title={t('backup.restore.onDevice')} holdings={replaced} />}
       </View>
-      <AppText variant="small">{t(`backup.restore.${replaced ? 'replaces' : harmless}`)}</AppText>
     </Dialog>
   );
 }

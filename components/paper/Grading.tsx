@@ -30,7 +30,7 @@ export function Grading({ paper }: { paper: Paper }) {
   const [submit] = useAction(() => gradePaper({ id: draft.id, marks }).unwrap());
   const unmarked = draft.questionIds.filter((id) => !marks[id]);
   const marked = items.length - unmarked.length;
-  const opened = items[openNumber - 1]?.question;
+  const opened = items.find(({ number }) => number === openNumber)?.question;
   useLeaveGuard(() => gradedAt === null && marked > 0);
 
   const setMark = useCallback(
@@ -94,11 +94,11 @@ export function Grading({ paper }: { paper: Paper }) {
       }
     >
       <View style={styles.rows}>
-        {items.map(({ question }, index) => (
+        {items.map(({ question, number }) => (
           <GradeRow
             key={question.id}
             question={question}
-            number={index + 1}
+            number={number}
             mark={marks[question.id]}
             onMark={setMark}
             onOpen={setOpenNumber}

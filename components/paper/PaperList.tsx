@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,13 +17,14 @@ import { useWindowSize } from '@/hooks/useWindowSize';
 import { QUICK_PICKS } from '@/services/papers/picks';
 import { usePapersQuery } from '@/store/papers-api';
 
-import { LastLookButton } from './LastLookButton';
+import { LastLookDialog } from './LastLookDialog';
 import { PaperRow } from './PaperRow';
 
 const PICK_ICONS = { chronic: 'chronic', weak: 'tag' } as const;
 
 function WaysToStart() {
   const { t } = useTranslation();
+  const [isLastLookOpen, setIsLastLookOpen] = useState(false);
   return (
     <View style={styles.ways}>
       <Button
@@ -41,18 +43,24 @@ function WaysToStart() {
             onPress={() => router.navigate({ pathname: '/papers/new', params: { from } })}
           />
         ))}
+        <ListRow
+          icon="print"
+          label={t('paper.lastLook.title')}
+          detail={t('paper.lastLook.detail')}
+          onPress={() => setIsLastLookOpen(true)}
+        />
       </SettingsCard>
-      <LastLookButton pill={false} />
+      {isLastLookOpen && <LastLookDialog onClose={() => setIsLastLookOpen(false)} />}
     </View>
   );
 }
 
 export function PaperList() {
   const { t } = useTranslation();
-  const { isLandscape, isPhone } = useWindowSize();
+  const { isLandscape, isNarrow } = useWindowSize();
   const paddingBottom = useBottomClearance(false);
   const query = usePapersQuery(undefined, useWhileFocused());
-  const isWide = isLandscape && !isPhone;
+  const isWide = isLandscape && !isNarrow;
 
   return (
     <Screen
@@ -61,9 +69,9 @@ export function PaperList() {
       style={styles.columns}
     >
       {isWide && (
-        <View style={styles.side}>
+        <ScrollView style={styles.side}>
           <WaysToStart />
-        </View>
+        </ScrollView>
       )}
       <View style={styles.list}>
         <Loaded query={query}>
@@ -91,7 +99,7 @@ export function PaperList() {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: space.xl },
-  side: { width: 380 },
+  side: { flexGrow: 0, width: '42%', maxWidth: 380 },
   list: { flex: 1 },
   ways: { gap: space.md, paddingBottom: space.xl },
 });

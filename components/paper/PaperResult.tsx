@@ -65,14 +65,9 @@ export function PaperResult({
         )}
       </View>
       <View style={[styles.items, isLandscape && styles.fill]}>
-        {items.map(({ question, result }, index) => (
+        {items.map(({ question, number, result }) => (
           <View key={question.id} style={[styles.line, styles.item]}>
-            <ItemSummary
-              question={question}
-              number={index + 1}
-              onOpen={onOpen}
-              style={styles.fill}
-            />
+            <ItemSummary question={question} number={number} onOpen={onOpen} style={styles.fill} />
             {result && <ResultMark result={result} size={36} />}
           </View>
         ))}

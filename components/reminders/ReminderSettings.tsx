@@ -25,12 +25,13 @@ export function ReminderSettings() {
     <View style={styles.section}>
       <SettingsCard title={t('reminders.title')} footnote={t('reminders.footer')}>
         <SwitchRow
+          icon="bell"
           label={t('reminders.daily')}
           value={settings.notifyOn}
           onChange={(notifyOn) => change({ notifyOn })}
         />
         {settings.notifyOn && (
-          <ListRow label={t('reminders.time')}>
+          <ListRow icon="clock" label={t('reminders.time')}>
             <DateTimePicker
               mode="time"
               label={t('reminders.time')}

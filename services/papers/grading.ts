@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import { dayOf } from '@/lib/calendar/day';
 import { AppError } from '@/lib/errors/app-error';
@@ -55,9 +55,12 @@ export const undoGrading = (app: AppContext, id: string): Promise<Marks | null> 
           eq(sessions.origin, 'paper'),
           eq(sessions.startedAt, paper.gradedAt),
         ),
-      );
+      )
+      .orderBy(desc(sessions.number));
     const marks: Marks = {};
     for (const { id: sessionId, questionId, result, cause } of graded) {
+      // An earlier one is another paper's.
+      if (marks[questionId]) continue;
       await undoResult(db, sessionId);
       marks[questionId] = { result: result === 'correct' ? result : 'wrong', cause };
     }

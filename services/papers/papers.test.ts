@@ -55,6 +55,15 @@ describe('saving', () => {
 });
 
 describe('grading', () => {
+  it('is undone without another paper that was graded at the same instant', async () => {
+    await grade();
+    const before = await everything();
+    await savePaper(app, { ...draft, id: 'again' });
+    await gradePaper(app, { id: 'again', marks });
+    await undoGrading(app, 'again');
+    expect(await everything()).toEqual(before);
+  });
+
   it('counts each item once, however often it is submitted', async () => {
     await Promise.all([grade(), grade()]);
     expect(await rows(sessions)).toMatchObject([
@@ -107,6 +116,11 @@ describe('deleting', () => {
     await deletePaper(app, draft.id);
     expect(await listPapers(app)).toEqual([]);
     expect(await rows(sessions)).toHaveLength(3);
+  });
+
+  it('a question leaves the others the numbers that they were printed with', async () => {
+    await deleteQuestions(app, [a]);
+    expect((await getPaper(app, draft.id)).items.map(({ number }) => number)).toEqual([1, 3]);
   });
 
   it('a question takes it off the paper, and the last one takes the paper', async () => {

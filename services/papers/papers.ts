@@ -13,6 +13,8 @@ import { readQuestions, type Question } from '@/services/questions/read-question
 type PaperRow = typeof papers.$inferSelect;
 
 export interface PaperItem {
+  /** As it was printed, even if a question before it has been deleted since. */
+  number: number;
   question: Question;
   result: Grade | null;
 }
@@ -56,6 +58,7 @@ export const getPaper = (app: AppContext, id: string): Promise<Paper | null> =>
     const questionIds = rows.map(({ questionId }) => questionId);
     const photoIds = rows.filter(({ asPhoto }) => asPhoto).map(({ questionId }) => questionId);
     const items = (await readQuestions(db, questionIds)).map((question, index) => ({
+      number: (rows[index]?.position ?? index) + 1,
       question,
       result: rows[index]?.result ?? null,
     }));
