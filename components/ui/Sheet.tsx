@@ -2,13 +2,14 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, size, space } from '@/constants/theme';
 import { useBackPress } from '@/hooks/useBackPress';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { useWindowSize } from '@/hooks/useWindowSize';
 
 import { AppText } from './AppText';
@@ -16,7 +17,8 @@ import { IconButton } from './Button';
 import { Scrim } from './Scrim';
 
 const FULL_HEIGHT = ['100%'];
-const LEAST_ASIDE = 380;
+/** From this width the aside stands beside the sheet, which then takes at most its share. */
+const BESIDE = { width: 720, share: 0.58 };
 const SLIDE = { duration: 180 };
 
 interface Props {
@@ -34,20 +36,22 @@ interface Props {
 /** A full-height sheet whose content scrolls. Mount it last in a screen that is not a tab. */
 export function Sheet({ title, onClose, closeLabel, footer, renderAside, children }: Props) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, isPhone, isLandscape } = useWindowSize();
   const sheet = useRef<BottomSheet>(null);
   const [footerSize, measureFooter] = useMeasuredSize();
+  const hasRisen = useRef(false);
   useBackPress(onClose, useIsFocused());
+  useToastClearance(footerSize?.height);
 
   async function handleSwipedDown() {
     await onClose();
     sheet.current?.expand();
   }
 
-  const spare = Math.max(0, width - size.sheet);
-  const isBeside = renderAside !== undefined && spare >= LEAST_ASIDE && isLandscape;
-  const marginLeft = isBeside ? spare - space.xl : spare / 2;
+  const isBeside = renderAside !== undefined && isLandscape && width >= BESIDE.width;
+  const spare = width - Math.min(size.sheet, isBeside ? width * BESIDE.share : width);
+  const marginLeft = isBeside ? spare - Math.max(right, space.xl) : spare / 2;
   const sides = { paddingHorizontal: isPhone ? space.lg : space.xl };
   return (
     <View
@@ -56,9 +60,17 @@ export function Sheet({ title, onClose, closeLabel, footer, renderAside, childre
       aria-label={title}
       style={[StyleSheet.absoluteFill, isBeside && styles.backdrop]}
     >
-      <Scrim onPress={onClose} />
-      {isBeside && (
-        <View style={[styles.aside, { top, bottom, width: marginLeft }]}>{renderAside(true)}</View>
+      {isBeside ? (
+        <ScrollView
+          style={[styles.aside, { top, bottom, left, width: marginLeft - left }]}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.asideContent, sides]}
+        >
+          {renderAside(true)}
+        </ScrollView>
+      ) : (
+        // A double tap on whatever opened the sheet must not close it again.
+        <Scrim onPress={() => hasRisen.current && onClose()} />
       )}
       <BottomSheet
         ref={sheet}
@@ -73,6 +85,7 @@ export function Sheet({ title, onClose, closeLabel, footer, renderAside, childre
         enableOverDrag={false}
         enablePanDownToClose
         detached
+        onChange={() => (hasRisen.current = true)}
         onClose={handleSwipedDown}
         backgroundComponent={null}
         handleComponent={Grip}
@@ -117,7 +130,8 @@ const Grip = () => <View style={styles.grip} />;
 const styles = StyleSheet.create({
   /** What lies behind would otherwise show around the aside, and be read as part of it. */
   backdrop: { backgroundColor: colors.editor },
-  aside: { position: 'absolute', justifyContent: 'center', padding: space.xl },
+  aside: { position: 'absolute' },
+  asideContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.md },
   sheet: {
     backgroundColor: colors.bar,
     borderTopLeftRadius: radius.sheet,

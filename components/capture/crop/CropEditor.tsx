@@ -30,7 +30,7 @@ interface Props {
 export function CropEditor({ capture, source, title, onCancel }: Props) {
   const { t } = useTranslation();
   const { draft, move } = capture;
-  const { isPhone, isLandscape } = useWindowSize();
+  const { isNarrow, isLandscape } = useWindowSize();
   const photo = shownSize(source);
   const redone = draft.recropping ? draft[draft.role]?.parts.at(-1) : undefined;
   const { corners, tapCount, live, place } = useCorners(redone?.corners ?? cornersOf(photo));
@@ -72,7 +72,7 @@ export function CropEditor({ capture, source, title, onCancel }: Props) {
       <View style={[styles.body, isLandscape && styles.beside]}>
         <View style={[styles.tools, isLandscape && styles.stacked]}>
           {tools.map(({ icon, ...tool }) => (
-            <Chip key={icon} icon={isPhone ? undefined : icon} {...tool} />
+            <Chip key={icon} icon={isNarrow ? undefined : icon} {...tool} />
           ))}
         </View>
         <View style={styles.body}>

@@ -33,15 +33,17 @@ export function FrameBadges({ box, suggested, taken, current, onPick }: Props) {
   return (
     <View style={[styles.layer, { left, top, width, height }]}>
       <Svg aria-hidden width={width} height={height} style={styles.inert}>
-        {suggested.map((frame, index) => (
-          <Path
-            key={index}
-            d={outlineOf(frame, scale)}
-            fill="none"
-            stroke={pens.blue}
-            strokeDasharray="5 4"
-          />
-        ))}
+        {suggested
+          .filter((frame) => !sameCorners(frame, current))
+          .map((frame, index) => (
+            <Path
+              key={index}
+              d={outlineOf(frame, scale)}
+              fill="none"
+              stroke={pens.blue}
+              strokeDasharray="5 4"
+            />
+          ))}
         {taken.map((crop, index) => (
           <Path key={index} d={outlineOf(crop, scale)} fill={colors.correct} opacity={0.3} />
         ))}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,8 @@ import { TouchableRow } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { showPhoto } from '@/lib/capture/steps';
 
+const TILE = 54;
+
 interface Props {
   capture: Capture;
   upright: boolean;
@@ -17,8 +20,22 @@ interface Props {
 export function PhotoStrip({ capture: { draft, move }, upright }: Props) {
   const { t } = useTranslation();
   const total = draft.sources.length;
+  const strip = useRef<ScrollView>(null);
+
+  function revealShown() {
+    const before = draft.sources.findIndex(({ path }) => path === draft.shown) - 2;
+    const offset = Math.max(0, before) * (TILE + space.sm);
+    strip.current?.scrollTo({ [upright ? 'y' : 'x']: offset, animated: false });
+  }
+
   return (
-    <ScrollView horizontal={!upright} role="radiogroup" contentContainerStyle={styles.strip}>
+    <ScrollView
+      ref={strip}
+      onContentSizeChange={revealShown}
+      horizontal={!upright}
+      role="radiogroup"
+      contentContainerStyle={styles.strip}
+    >
       {draft.sources.map(({ path }, index) => (
         <TouchableRow
           key={path}
@@ -50,6 +67,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   photo: {
+    width: TILE,
+    height: TILE,
     padding: 3,
     borderRadius: radius.control,
     borderWidth: 2,
@@ -57,7 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   shown: { borderColor: colors.accent },
-  image: { width: 44, height: 44, borderRadius: radius.control / 2 },
+  image: { flex: 1, borderRadius: radius.control / 2 },
   tick: {
     position: 'absolute',
     right: 0,

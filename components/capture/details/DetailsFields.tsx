@@ -10,6 +10,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { Field } from '@/components/ui/TextField';
 import { colors, space } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { CATEGORIES, LEVELS } from '@/lib/questions/kinds';
 
 import { LineInput } from './FormInputs';
@@ -33,6 +34,7 @@ function TagsInput({ form }: { form: DetailsForm }) {
 /** What a question is filed under. */
 export function FilingFields({ form }: { form: DetailsForm }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowSize();
   const { field: level } = useController({ control: form.control, name: 'level' });
   const { field: category } = useController({ control: form.control, name: 'category' });
   return (
@@ -49,7 +51,7 @@ export function FilingFields({ form }: { form: DetailsForm }) {
             />
           </Field>
         </View>
-        <View style={styles.category}>
+        <View style={[styles.category, { flexBasis: 330 * fontScale }]}>
           <Field label={t('details.labels.category')}>
             <Segmented
               label={t('details.labels.category')}
@@ -92,6 +94,6 @@ export function AnswerFields({ form, children }: { form: DetailsForm; children: 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
   level: { flexGrow: 1, flexBasis: 220 },
-  category: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
+  category: { flexGrow: 1, flexShrink: 1 },
   group: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -35,6 +36,32 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
   const developed = useDevelopedQuery(original ? { folder, original, edits } : skipToken);
   const failed = [flattened, developed].find(({ isError }) => isError);
 
+  const tools: (ComponentProps<typeof Chip> | false)[] = [
+    {
+      icon: edits.cleanUp ? 'check' : 'hint',
+      label: t('details.picture.cleanUp'),
+      selected: edits.cleanUp,
+      onPress: () => move(setEdits(role, { ...edits, cleanUp: !edits.cleanUp })),
+    },
+    { icon: 'crop', label: t('details.picture.crop'), onPress: () => move(recrop(role)) },
+    {
+      icon: 'eraser',
+      label: t('details.picture.retouch'),
+      disabled: !original,
+      onPress: () => move(retouch(role)),
+    },
+    parts.length < PHOTO_LIMITS.parts && {
+      icon: 'add',
+      label: t('details.picture.addPart'),
+      onPress: () => move(addPart(role)),
+    },
+    (parts.length > 1 || role === 'explanation') && {
+      icon: 'trash',
+      label: t(parts.length > 1 ? 'details.picture.removePart' : 'common.remove'),
+      onPress: () => move(removeLastPart(role)),
+    },
+  ];
+
   return (
     <View style={styles.field}>
       {failed ? (
@@ -59,33 +86,7 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
         </PicturePaper>
       )}
       <ChipRow>
-        <Chip
-          icon={edits.cleanUp ? 'check' : 'sparkles'}
-          label={t('details.picture.cleanUp')}
-          selected={edits.cleanUp}
-          onPress={() => move(setEdits(role, { ...edits, cleanUp: !edits.cleanUp }))}
-        />
-        <Chip icon="crop" label={t('details.picture.crop')} onPress={() => move(recrop(role))} />
-        <Chip
-          icon="eraser"
-          label={t('details.picture.retouch')}
-          disabled={!original}
-          onPress={() => move(retouch(role))}
-        />
-        {parts.length < PHOTO_LIMITS.parts && (
-          <Chip
-            icon="add"
-            label={t('details.picture.addPart')}
-            onPress={() => move(addPart(role))}
-          />
-        )}
-        {(parts.length > 1 || role === 'explanation') && (
-          <Chip
-            icon="trash"
-            label={t(parts.length > 1 ? 'details.picture.removePart' : 'common.remove')}
-            onPress={() => move(removeLastPart(role))}
-          />
-        )}
+        {tools.map((tool) => tool && <Chip key={tool.label} {...tool} style={styles.tool} />)}
       </ChipRow>
     </View>
   );
@@ -94,4 +95,5 @@ export function PictureField({ capture: { folder, move }, role, picture, large }
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   image: { flex: 1 },
+  tool: { flexGrow: 1, maxWidth: '100%' },
 });

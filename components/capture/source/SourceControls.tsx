@@ -5,6 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 export interface SourceChoice {
   icon: IconName;
@@ -23,8 +25,10 @@ interface Props {
 
 export function SourceControls({ upright, gallery, other, shutter }: Props) {
   const { t } = useTranslation();
+  const [size, measure] = useMeasuredSize();
+  useToastClearance(upright ? 0 : size?.height);
   return (
-    <View style={[styles.controls, upright ? styles.column : styles.row]}>
+    <View onLayout={measure} style={[styles.controls, upright ? styles.column : styles.row]}>
       <View style={styles.side}>
         <Choice {...gallery} leads={!shutter} />
       </View>
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: space.lg },
   column: { width: 160 },
   side: { flexBasis: 160, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
-  choice: { alignItems: 'center', gap: 6, padding: space.xs },
+  choice: { alignItems: 'center', gap: 6, paddingHorizontal: space.sm },
   disc: { padding: 14, borderRadius: radius.pill, backgroundColor: colors.raised },
   leading: { backgroundColor: colors.accent },
   label: { fontWeight: '600' },
