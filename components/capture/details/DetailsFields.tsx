@@ -9,8 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { Field } from '@/components/ui/TextField';
-import { colors, space } from '@/constants/theme';
-import { useWindowSize } from '@/hooks/useWindowSize';
+import { colors, radius, space } from '@/constants/theme';
 import { CATEGORIES, LEVELS } from '@/lib/questions/kinds';
 
 import { LineInput } from './FormInputs';
@@ -34,7 +33,6 @@ function TagsInput({ form }: { form: DetailsForm }) {
 /** What a question is filed under. */
 export function FilingFields({ form }: { form: DetailsForm }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowSize();
   const { field: level } = useController({ control: form.control, name: 'level' });
   const { field: category } = useController({ control: form.control, name: 'category' });
   return (
@@ -51,7 +49,7 @@ export function FilingFields({ form }: { form: DetailsForm }) {
             />
           </Field>
         </View>
-        <View style={[styles.category, { flexBasis: 330 * fontScale }]}>
+        <View style={styles.category}>
           <Field label={t('details.labels.category')}>
             <Segmented
               label={t('details.labels.category')}
@@ -61,6 +59,7 @@ export function FilingFields({ form }: { form: DetailsForm }) {
               }))}
               value={category.value}
               onChange={category.onChange}
+              style={styles.wrapping}
             />
           </Field>
         </View>
@@ -95,5 +94,7 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
   level: { flexGrow: 1, flexBasis: 220 },
   category: { flexGrow: 1, flexShrink: 1 },
+  /** In large text a word moves to a second line whole. */
+  wrapping: { flexWrap: 'wrap', borderRadius: radius.panel },
   group: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.border },
 });
