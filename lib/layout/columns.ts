@@ -59,7 +59,9 @@ export function bodyBeside(divider: Box | undefined, area: Box, { sentences, uni
 
 /** Cuts an area into columns, from left to right. */
 export function findColumns(area: Box, page: Page): Box[] {
-  const { rules, unit } = page;
+  const { unit } = page;
+  // The rule that bounds an area must not divide it again, however far a line reaches across it.
+  const rules = page.rules.filter(({ left }) => left > area.left && left < area.right);
   const sentences = page.sentences.filter((line) => isCentredIn(area, line));
   if (sentences.length === 0) return [];
   const divider = findDivider(sentences, rules, unit);

@@ -22,39 +22,35 @@ function endsOnMargin({ sentences, unit }: Page): boolean {
   return endTogether(sentences, 30) || endTogether(short, 3);
 }
 
-/** Which end of a word a dot clings to, if it is punctuation and not a piece of a letter. */
-function placeInWord(dot: Box, { marks }: Line, unit: number): 'first' | 'last' | null {
+/**
+ * Stops and commas sit low at the end of a word, so upside down they hang at its start. So does an
+ * opening quotation mark, but the closing one makes up for it. Null for a piece of a letter.
+ */
+function readDot(dot: Box, { marks }: Line, unit: number): 'upright' | 'inverted' | null {
   const next = marks.findIndex((mark) => mark.right > dot.right);
   const [before, after] = next < 0 ? [marks.at(-1)] : [marks[next - 1], marks[next]];
   const gapBefore = before ? (dot.left - before.right) / unit : Infinity;
   const gapAfter = after ? (after.left - dot.right) / unit : Infinity;
   const [near, far] = [Math.min(gapBefore, gapAfter), Math.max(gapBefore, gapAfter)];
-  if (near < -0.05 || near > 0.5 || far < near + 0.3) return null;
   const letter = gapBefore < gapAfter ? before : after;
-  const rise = letter ? (centreY(letter) - centreY(dot)) / unit : 0;
-  if (letter === before) return Math.abs(rise) > 0.2 ? 'last' : null;
-  return rise > 0.2 ? 'first' : null;
+  if (!letter || near < -0.05 || near > 0.5 || far < near + 0.3) return null;
+  const rise = (centreY(letter) - centreY(dot)) / unit;
+  if (Math.abs(rise) <= 0.2) return null;
+  return rise > 0 && letter === after ? 'inverted' : 'upright';
 }
 
-/**
- * Stops and commas end a word, so upside down they hang at the top of its start. So does an
- * opening quotation mark, but the closing one makes up for it.
- */
-function countPunctuation({ marks, sentences, unit }: Page) {
-  const counts = { first: 0, last: 0 };
+function stopsHang({ marks, sentences, unit }: Page): boolean {
+  const votes = { upright: 0, inverted: 0 };
   for (const dot of marks) {
     if (heightOf(dot) > 0.42 * unit || widthOf(dot) > 0.36 * unit) continue;
     const line = sentences.find(
       ({ left, top, right, bottom }) =>
         dot.top < bottom && dot.bottom > top && dot.right > left - unit && dot.left < right + unit,
     );
-    const place = line && placeInWord(dot, line, unit);
-    if (place) counts[place]++;
+    const vote = line && readDot(dot, line, unit);
+    if (vote) votes[vote]++;
   }
-  return counts;
+  return votes.inverted > 2 * Math.max(1, votes.upright);
 }
 
-export function looksUpsideDown(page: Page): boolean {
-  const { first, last } = countPunctuation(page);
-  return first > 2 * Math.max(1, last) || endsOnMargin(page);
-}
+export const looksUpsideDown = (page: Page): boolean => stopsHang(page) || endsOnMargin(page);
