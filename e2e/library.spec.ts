@@ -1,6 +1,6 @@
 import { addQuestion } from './support/add-question';
 import { answerDialog, button, field, openSample, openTab, shown, text } from './support/app';
-import { PORTRAIT_TABLET } from './support/browser';
+import { PHONE, PORTRAIT_TABLET } from './support/browser';
 import { expect, expectAccessible, test } from './support/test';
 
 const cards = (page) => shown(page, 'question-card');
@@ -164,4 +164,22 @@ test('a rotation keeps the cards in view, and a save shows the new one', async (
   await addQuestion(page, { title: 'Fresh', text: 'Solve it.' });
   await expect(button(page, 'Fresh')).toBeInViewport();
   await expect(button(page, newest)).toBeInViewport();
+});
+
+test('on a phone, a toast keeps clear of the controls below it', async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await page.goto('/');
+  await addQuestion(page, { title: 'Torts', text: 'Duty' });
+  await cards(page).click();
+  const action = await button(page, 'Review now').boundingBox();
+  await button(page, 'Archive').click();
+  const toast = await page
+    .getByRole('status')
+    .filter({ hasText: 'Question archived' })
+    .boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(action.y);
+
+  await button(page, 'Back').click();
+  await button(page, 'Show archived').click();
+  await expect(cards(page)).toHaveText([/Torts/]);
 });

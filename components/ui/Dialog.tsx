@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { requiredContext } from '@/hooks/required-context';
 import { useBackPress } from '@/hooks/useBackPress';
+import { useToast } from '@/hooks/useToast';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -35,6 +36,8 @@ interface Props {
 
 /** It shows for as long as it is mounted. For a plain yes or no, there is `useConfirm`. */
 export function Dialog({ title, message, onClose, actions, children }: Props) {
+  const { keepAbove } = useToast();
+  useEffect(() => keepAbove(Infinity), [keepAbove]);
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
 import { ToastContext, type ToastAction, type Toaster } from '@/hooks/useToast';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -50,7 +51,8 @@ interface ToastProps {
 }
 
 function Toast({ notice, clearance, onGone }: ToastProps) {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isAtTop = clearance > useWindowSize().height / 2;
   const errorText = useErrorText();
   const isError = 'error' in notice;
   const { message, action } = isError ? { message: errorText(notice.error), action: null } : notice;
@@ -63,8 +65,14 @@ function Toast({ notice, clearance, onGone }: ToastProps) {
   }, [action, isError, message, notice, onGone]);
 
   return (
-    <View style={[styles.layer, { bottom: bottom + clearance + space.lg }]}>
+    <View
+      style={[
+        styles.layer,
+        isAtTop ? { top: top + space.sm } : { top, bottom: bottom + clearance + space.lg },
+      ]}
+    >
       <KeyboardStickyView
+        enabled={!isAtTop}
         offset={{ opened: bottom }}
         role={isError ? 'alert' : 'status'}
         style={[styles.toast, action ? styles.withAction : styles.passive]}
@@ -92,7 +100,6 @@ function Toast({ notice, clearance, onGone }: ToastProps) {
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
-    top: 0,
     left: space.lg,
     right: space.lg,
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { shiftDay, type Day } from '@/lib/calendar/day';
 
 import { addTallies, wrongRate, type Tally } from './weakness';
 
-export const TREND_WEEKS = 8;
+const TREND_WEEKS = 8;
 /** With fewer reviews than this on either side, a difference is mostly chance. */
 const REVIEWS_TO_COMPARE = 5;
 /** In percentage points. */

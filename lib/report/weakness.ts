@@ -3,7 +3,7 @@ import { shiftDay, type Day } from '@/lib/calendar/day';
 /** Today and the 29 days before. */
 export const REPORT_DAYS = 30;
 export const SESSIONS_TO_RANK = 3;
-export const TOP_WEAKNESSES = 5;
+const TOP_WEAKNESSES = 5;
 
 export const reportStart = (today: Day): Day => shiftDay(today, 1 - REPORT_DAYS);
 
