@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Option } from '@/components/ui/Segmented';
+import { space } from '@/constants/theme';
 import { useScopes, useTags } from '@/hooks/useLabels';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { isFiltering, type QuestionFilter } from '@/lib/questions/filter';
@@ -24,6 +26,7 @@ export const FilterBar = memo(function FilterBar({ onChange, onClear, ...filter 
   const { isNarrow, gutter } = useWindowSize();
   const scopes = useScopes();
   const tags = useTags();
+  const canClear = isFiltering(filter);
 
   const choice = <Key extends 'scope' | 'tag' | 'category' | 'level'>(
     key: Key,
@@ -47,8 +50,8 @@ export const FilterBar = memo(function FilterBar({ onChange, onClear, ...filter 
   );
 
   return (
-    <ChipRow scroll bleed={isNarrow ? gutter : 0}>
-      {isFiltering(filter) && (
+    <View style={styles.bar}>
+      {canClear && (
         <Chip
           icon="close"
           label={t('library.clearFilters')}
@@ -56,18 +59,27 @@ export const FilterBar = memo(function FilterBar({ onChange, onClear, ...filter 
           onPress={onClear}
         />
       )}
-      {choice('scope', scopes.map(asOption))}
-      {choice('tag', tags.map(asOption))}
-      {choice(
-        'category',
-        CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
-      )}
-      {choice(
-        'level',
-        LEVELS.map((level) => ({ value: level, label: t('common.level', { level }) })),
-      )}
-      {toggle('chronic')}
-      {toggle('archived')}
-    </ChipRow>
+      <View style={styles.choices}>
+        <ChipRow scroll bleed={isNarrow && !canClear ? gutter : 0}>
+          {choice('scope', scopes.map(asOption))}
+          {choice('tag', tags.map(asOption))}
+          {choice(
+            'category',
+            CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
+          )}
+          {choice(
+            'level',
+            LEVELS.map((level) => ({ value: level, label: t('common.level', { level }) })),
+          )}
+          {toggle('chronic')}
+          {toggle('archived')}
+        </ChipRow>
+      </View>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: space.sm },
+  choices: { flex: 1 },
 });

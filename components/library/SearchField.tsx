@@ -40,15 +40,13 @@ export const SearchField = memo(function SearchField({ search, onChange }: Props
         enterKeyHint="search"
         onChangeText={(typed) => onChange({ search: typed })}
         trailing={
-          search ? (
-            <TouchableRow
-              label={t('library.clearText')}
-              onPress={() => onChange({ search: undefined })}
-              style={styles.clear}
-            >
-              <Icon name="close" color="textSecondary" />
-            </TouchableRow>
-          ) : null
+          <TouchableRow
+            label={t('library.clearText')}
+            onPress={() => onChange({ search: undefined })}
+            style={search ? styles.clear : styles.hidden}
+          >
+            <Icon name="close" color="textSecondary" />
+          </TouchableRow>
         }
       />
     </View>
@@ -57,5 +55,6 @@ export const SearchField = memo(function SearchField({ search, onChange }: Props
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
+  hidden: { display: 'none' },
   clear: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
 });

@@ -23,16 +23,17 @@ const GROVE = [
   forestMonth('2000-11', TREE),
 ];
 
+/** What the tab bar, the words and the buttons need of a short window. */
+const WORDS_HEIGHT = 290;
+
 /** Today, before the first question. */
 export function Welcome() {
   const { t } = useTranslation();
-  const { height, isPhone, isNarrow } = useWindowSize();
+  const { width, height, isPhone, isNarrow } = useWindowSize();
+  const pictureHeight = Math.min(330, width * 0.4, Math.max(96, height - WORDS_HEIGHT));
   return (
     <View style={styles.welcome}>
-      <ForestPicture
-        trees={GROVE}
-        style={[styles.picture, { height: Math.min(330, height * (isPhone ? 0.24 : 0.4)) }]}
-      />
+      <ForestPicture trees={GROVE} style={[styles.picture, { height: pictureHeight }]} />
       <AppText variant={isPhone ? 'strong' : 'title'} role="heading" centered>
         {t('today.empty.title')}
       </AppText>

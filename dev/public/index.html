@@ -17,6 +17,7 @@
       }
       #root {
         display: flex;
+        user-select: none;
       }
       /* As on a device: Korean wraps between words, and scroll bars take little room. */
       :lang(ko) {
