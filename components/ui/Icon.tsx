@@ -51,7 +51,6 @@ const SYMBOLS = {
   note: ['note.text', 'sticky_note_2'],
   paper: ['doc.text', 'description'],
   paste: ['doc.on.clipboard', 'content_paste'],
-  pause: ['pause.fill', 'pause'],
   pen: ['pencil.tip', 'stylus'],
   play: ['play.fill', 'play_arrow'],
   print: ['printer', 'print'],
@@ -67,14 +66,13 @@ const SYMBOLS = {
   skip: ['forward.end', 'skip_next'],
   sort: ['arrow.up.arrow.down', 'swap_vert'],
   sparkles: ['sparkles', 'auto_awesome'],
+  stop: ['stop.fill', 'stop'],
   tag: ['tag', 'sell'],
   trash: ['trash', 'delete'],
-  tree: ['leaf', 'park'],
   undo: ['arrow.uturn.backward', 'undo'],
+  warning: ['exclamationmark.triangle', 'warning'],
   zoomIn: ['plus.magnifyingglass', 'zoom_in'],
   zoomOut: ['minus.magnifyingglass', 'zoom_out'],
-  stop: ['stop.fill', 'stop'],
-  warning: ['exclamationmark.triangle', 'warning'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
