@@ -6,6 +6,7 @@ import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native
 
 import { notifications, PERMISSIONS, tapNotification } from '@/dev/native/notifications';
 import { shareFromOutside } from '@/dev/native/share-intent';
+import { nativeDatabases } from '@/dev/native/sqlite';
 import { examPage } from '@/e2e/support/pictures';
 
 async function fire(label, event, ...values) {
@@ -105,6 +106,16 @@ test('leaving the app rebuilds the reminders without waiting for a timer', async
 });
 
 if (Platform.OS === 'android') {
+  test('a recreated activity carries on with the open database, and can wipe it', async () => {
+    await launchProductionApp();
+    await typeQuestion('Limits Q1');
+    screen.unmount();
+    await launchProductionApp();
+    for (const name of ['Settings', 'Wipe', 'Wipe']) await press(name);
+    await screen.findByText(/No questions yet/);
+    expect([...nativeDatabases.stored.keys()]).toEqual([expect.stringContaining('notebook-2.db')]);
+  });
+
   test('Back closes a dialog first, then the sheet, and only then returns to the sender', async () => {
     const back = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
     await launchProductionApp();
