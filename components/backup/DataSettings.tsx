@@ -38,8 +38,13 @@ export function DataSettings() {
   return (
     <>
       <SettingsCard title={t('backup.title')} footnote={t('backup.footer')}>
-        <ListRow label={t('backup.spaceUsed')} value={bytes ? byteSize(bytes) : undefined} />
         <ListRow
+          icon="chart"
+          label={t('backup.spaceUsed')}
+          value={bytes ? byteSize(bytes) : undefined}
+        />
+        <ListRow
+          icon="calendar"
           label={t('backup.lastBackup')}
           value={lastBackupAt ? format(lastBackupAt) : settings && t('backup.never')}
         />

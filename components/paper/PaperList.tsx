@@ -22,9 +22,8 @@ import { PaperRow } from './PaperRow';
 
 const PICK_ICONS = { chronic: 'chronic', weak: 'tag' } as const;
 
-function WaysToStart() {
+function WaysToStart({ onLastLook }: { onLastLook(): void }) {
   const { t } = useTranslation();
-  const [isLastLookOpen, setIsLastLookOpen] = useState(false);
   return (
     <View style={styles.ways}>
       <Button
@@ -47,10 +46,9 @@ function WaysToStart() {
           icon="print"
           label={t('paper.lastLook.title')}
           detail={t('paper.lastLook.detail')}
-          onPress={() => setIsLastLookOpen(true)}
+          onPress={onLastLook}
         />
       </SettingsCard>
-      {isLastLookOpen && <LastLookDialog onClose={() => setIsLastLookOpen(false)} />}
     </View>
   );
 }
@@ -61,6 +59,8 @@ export function PaperList() {
   const paddingBottom = useBottomClearance(false);
   const query = usePapersQuery(undefined, useWhileFocused());
   const isWide = isLandscape && !isNarrow;
+  const [isLastLookOpen, setIsLastLookOpen] = useState(false);
+  const ways = <WaysToStart onLastLook={() => setIsLastLookOpen(true)} />;
 
   return (
     <Screen
@@ -68,11 +68,7 @@ export function PaperList() {
       header={<ScreenHeader title={t('paper.list.title')} />}
       style={styles.columns}
     >
-      {isWide && (
-        <ScrollView style={styles.side}>
-          <WaysToStart />
-        </ScrollView>
-      )}
+      {isWide && <ScrollView style={styles.side}>{ways}</ScrollView>}
       <View style={styles.list}>
         <Loaded query={query}>
           {(papers) => (
@@ -81,7 +77,7 @@ export function PaperList() {
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <PaperRow paper={item} />}
               contentContainerStyle={{ paddingBottom }}
-              ListHeaderComponent={isWide ? null : WaysToStart}
+              ListHeaderComponent={isWide ? null : ways}
               ListEmptyComponent={
                 <EmptyState
                   icon="paper"
@@ -93,6 +89,7 @@ export function PaperList() {
           )}
         </Loaded>
       </View>
+      {isLastLookOpen && <LastLookDialog onClose={() => setIsLastLookOpen(false)} />}
     </Screen>
   );
 }

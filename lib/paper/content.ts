@@ -72,10 +72,17 @@ export function withoutOwnNumber(text: string): string {
 export const printsEitherWay = ({ photo, text, needsFigure }: Printable): boolean =>
   photo !== null && text !== '' && !needsFigure;
 
+/** The photo that prints in place of the question's text, if one does. */
+export const printedPhoto = (question: Printable, asPhoto: boolean) =>
+  asPhoto || !printsEitherWay(question) ? question.photo : null;
+
+export const printedExplanationPhoto = (question: Printable, asPhoto: boolean) =>
+  asPhoto || !question.explanationText ? question.explanationPhoto : null;
+
 export function questionContent(question: Printable, asPhoto: boolean, room: Room): Content {
-  const { photo, text, textSource } = question;
-  if (photo && (asPhoto || !printsEitherWay(question))) return picture(photo, room);
-  return typed(withoutOwnNumber(text), room, textSource);
+  const photo = printedPhoto(question, asPhoto);
+  if (photo) return picture(photo, room);
+  return typed(withoutOwnNumber(question.text), room, question.textSource);
 }
 
 /** What a learner checks their work against. A part that the question lacks is null. */
@@ -86,15 +93,13 @@ export interface Solution {
 }
 
 export function solutionOf(question: Printable, asPhoto: boolean, room: Room): Solution {
-  const { explanationPhoto, explanationText, explanationSource } = question;
+  const { explanationText, explanationSource } = question;
+  const photo = printedExplanationPhoto(question, asPhoto);
   const written = (text: string, source?: TextSource) => (text ? typed(text, room, source) : null);
   return {
     answer: written(question.answer),
     note: written(question.note),
-    explanation:
-      explanationPhoto && (asPhoto || !explanationText)
-        ? picture(explanationPhoto, room)
-        : written(explanationText, explanationSource),
+    explanation: photo ? picture(photo, room) : written(explanationText, explanationSource),
   };
 }
 

@@ -52,7 +52,12 @@ export async function layOutPaper(
   questions: readonly Printable[],
 ): Promise<LaidOutPaper> {
   const { layout, photoIds } = draft;
-  const sized = await mapInSlices(questions, (question) => withTypeSizes(app, question));
+  const sized = await mapInSlices(questions, (question) =>
+    withTypeSizes(app, question, {
+      asPhoto: photoIds.includes(question.id),
+      withAnswers: layout.withAnswers,
+    }),
+  );
   const measured = await mapInSlices(sized, (question) => measureQuestion(question, draft));
   const inOneColumn: PaperDraft = { ...draft, layout: { ...layout, columns: 1 } };
   sized.forEach((question, index) => {
@@ -103,8 +108,9 @@ export async function lastLookJob(
   { pageSize, asPhotos }: Pick<Press, 'pageSize'> & { asPhotos: boolean },
   { onProgress, ...wording }: JobOptions,
 ): Promise<PrintJob> {
+  const printed = { asPhoto: asPhotos, withAnswers: true };
   const entries = await mapInSlices(await lastLookQuestions(app), async (question) =>
-    lastLookEntry(await withTypeSizes(app, question), pageSize, asPhotos),
+    lastLookEntry(await withTypeSizes(app, question, printed), pageSize, asPhotos),
   );
   if (entries.length === 0) throw new AppError('paper.lastLook.nothing');
   const contents = entries.map(({ question, solution }) => [question, ...contentsOf(solution)]);

@@ -1,4 +1,9 @@
-import type { Printable, PrintablePhoto } from '@/lib/paper/content';
+import {
+  printedExplanationPhoto,
+  printedPhoto,
+  type Printable,
+  type PrintablePhoto,
+} from '@/lib/paper/content';
 import { typeSizeOf } from '@/lib/paper/type-size';
 import type { AppContext } from '@/services/context';
 import { decodeImage, readBitmap, withImage } from '@/services/photos/raster';
@@ -20,9 +25,15 @@ async function measured({ files, notebook }: AppContext, photo: PrintablePhoto |
   return { ...photo, typeSize: await typeSize };
 }
 
-/** The question, with the size of the letters in each of its photos. */
-export const withTypeSizes = async (app: AppContext, question: Printable): Promise<Printable> => ({
+/** The question with only the photos that are to print, each with the size of its letters. */
+export const withTypeSizes = async (
+  app: AppContext,
+  question: Printable,
+  { asPhoto, withAnswers }: { asPhoto: boolean; withAnswers: boolean },
+): Promise<Printable> => ({
   ...question,
-  photo: await measured(app, question.photo),
-  explanationPhoto: await measured(app, question.explanationPhoto),
+  photo: await measured(app, printedPhoto(question, asPhoto)),
+  explanationPhoto: withAnswers
+    ? await measured(app, printedExplanationPhoto(question, asPhoto))
+    : null,
 });
