@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RichText } from '@/components/text/RichText';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { colors, space } from '@/constants/theme';
@@ -61,26 +60,24 @@ function ProblemCard({ sourceId, problem, isSaved }: CardProps) {
           label={t(showsSolution ? 'ai.similar.hideSolution' : 'ai.similar.showSolution')}
           onPress={() => setShowsSolution(!showsSolution)}
         />
-        {isSaved ? (
+        {/* It keeps its place once saved, so that a repeated tap does not land on Open. */}
+        <Button
+          variant={isSaved ? 'secondary' : 'primary'}
+          pill
+          icon={isSaved ? 'check' : 'add'}
+          busy={isSaving}
+          disabled={isSaved}
+          label={t(isSaved ? 'common.saved' : 'common.save')}
+          accessibilityHint={t('ai.similar.saveHint')}
+          onPress={save}
+        />
+        {isSaved && (
           <Button
             pill
             icon="external"
             label={t('ai.similar.open')}
             onPress={() => router.push(`/question/${problem.id}`)}
           />
-        ) : (
-          <Button
-            variant="primary"
-            pill
-            icon="add"
-            busy={isSaving}
-            label={t('common.save')}
-            accessibilityHint={t('ai.similar.saveHint')}
-            onPress={save}
-          />
-        )}
-        {isSaved && (
-          <Badge icon="check" color="correct" label={t('common.saved')} style={styles.saved} />
         )}
       </ActionRow>
     </Panel>
@@ -88,6 +85,5 @@ function ProblemCard({ sourceId, problem, isSaved }: CardProps) {
 }
 
 const styles = StyleSheet.create({
-  saved: { alignSelf: 'center' },
   solution: { gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
 });
