@@ -1,5 +1,5 @@
-import en from './locales/en';
-import ko from './locales/ko';
+import en from './locales/en.json';
+import ko from './locales/ko.json';
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>

@@ -5,8 +5,8 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from './locales/en';
-import ko from './locales/ko';
+import en from './locales/en.json';
+import ko from './locales/ko.json';
 
 export const LANGUAGES = ['en', 'ko'] as const;
 export type Language = (typeof LANGUAGES)[number];

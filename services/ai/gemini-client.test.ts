@@ -11,7 +11,7 @@ import {
 } from '@/dev/ai/gemini-replies';
 import { startLoopbackGemini } from '@/dev/ai/loopback-gemini';
 import { createTestApp } from '@/dev/testing/test-app';
-import texts from '@/i18n/locales/en/ai.json';
+import { ai as texts } from '@/i18n/locales/en.json';
 import { GEMINI_MODELS } from '@/lib/ai/gemini-request';
 import { transcribePrompt } from '@/lib/ai/prompts';
 import { saveApiKey } from '@/services/secrets/api-key';
