@@ -9,7 +9,7 @@ const changesSchedule = { invalidatesTags: ['Papers', 'Questions'] } as const;
 /** These hold whole texts, or seed a draft, so none is kept for later. */
 const readsAfresh = { keepUnusedDataFor: 0, providesTags: ['Questions'] } as const;
 
-export const papersApi = api.injectEndpoints({
+const papersApi = api.injectEndpoints({
   endpoints: (build) => ({
     papers: build.query({ queryFn: run(listPapers), providesTags: ['Papers'] }),
     paper: build.query({

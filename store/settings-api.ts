@@ -6,7 +6,7 @@ import { definePreference } from './preferences-slice';
 
 export const languagePreference = definePreference<Language | 'device'>('language', 'device');
 
-export const settingsApi = api.injectEndpoints({
+const settingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     settings: build.query({ queryFn: run(getSettings), providesTags: ['Settings'] }),
     updateSettings: build.mutation({ queryFn: run(updateSettings), invalidatesTags: ['Settings'] }),

@@ -7,7 +7,7 @@ import { createGeminiClient } from '@/services/ai/gemini-client';
 
 import type { HttpReply } from './gemini-replies';
 
-export interface SeenRequest {
+interface SeenRequest {
   method?: string;
   url?: string;
   headers: IncomingHttpHeaders;

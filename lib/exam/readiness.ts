@@ -5,7 +5,7 @@
 export const SECURE_BOX = 3;
 
 export const STANDINGS = ['secure', 'shaky', 'new'] as const;
-export type Standing = (typeof STANDINGS)[number];
+type Standing = (typeof STANDINGS)[number];
 
 export interface ScopeReadiness extends Record<Standing, number> {
   scope: string;

@@ -2,7 +2,7 @@ import { clump, leaf, limb, oval, path, repeat, skirt, type Wobble } from './pat
 import type { Form, Species } from './species';
 
 /** The first four take their colours from the species. */
-export type Paint = 'shade' | 'leaf' | 'light' | 'bloom' | 'bark' | 'stem' | 'husk' | GroundPaint;
+type Paint = 'shade' | 'leaf' | 'light' | 'bloom' | 'bark' | 'stem' | 'husk' | GroundPaint;
 type GroundPaint = 'shadow' | 'soil' | 'snow';
 
 /** Path data in one colour. A tree stands on (0, 0), and its layers run from back to front. */

@@ -2,7 +2,7 @@ import type { ForestMonth } from './months';
 import { path, wobbleFor } from './paths';
 import { STAGE_HEIGHTS } from './tree-art';
 
-export interface PlantedTree extends ForestMonth {
+interface PlantedTree extends ForestMonth {
   x: number;
   y: number;
   scale: number;

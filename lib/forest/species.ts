@@ -1,7 +1,7 @@
 import type { Month } from '@/lib/calendar/day';
 
 export type Form = 'conifer' | 'oval' | 'round' | 'spreading' | 'tall';
-export type Season = 'winter' | 'spring' | 'summer' | 'autumn';
+type Season = 'winter' | 'spring' | 'summer' | 'autumn';
 
 /** January first. */
 const SPECIES = [

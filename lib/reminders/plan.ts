@@ -4,7 +4,7 @@ import { intervalOf, TOP_BOX } from '@/lib/schedule/boxes';
 import { instantOn, type TimeOfDay } from './time-of-day';
 
 /** iOS keeps only 64 pending notifications. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 /** Enough days for a full run of reminders, even when the first is a whole interval away. */
 export const DAYS_AHEAD = intervalOf(TOP_BOX) + MAX_REMINDERS;
 

@@ -6,7 +6,7 @@ export const DAILY_CAP = 50;
 /** What is left of the cap after `capUsed` sessions of origin `review`. */
 export const roomLeft = (capUsed: number): number => Math.max(0, DAILY_CAP - capUsed);
 
-export interface QueueDay {
+interface QueueDay {
   day: Day;
   /** How many questions the day's queue holds. */
   count: number;

@@ -4,7 +4,7 @@ export interface Emphasis {
   code?: boolean;
 }
 
-export type TextSpan = { kind: 'text'; text: string } & Emphasis;
+type TextSpan = { kind: 'text'; text: string } & Emphasis;
 export type Span = TextSpan | { kind: 'maths'; tex: string };
 
 /** What stands between two line breaks of the source. It wraps when it is drawn. */

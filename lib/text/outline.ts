@@ -2,7 +2,7 @@ import type { LiteElement, LiteNode } from 'mathjax-full/js/adaptors/lite/Elemen
 import svgpath from 'svgpath';
 
 /** A character that the maths fonts lack, such as Hangul, to be drawn in a system font. */
-export interface Lettering {
+interface Lettering {
   text: string;
   x: number;
   y: number;

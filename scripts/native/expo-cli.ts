@@ -3,7 +3,7 @@ import { cp, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const ROOT = path.resolve(__dirname, '../..');
+const ROOT = path.resolve(__dirname, '../..');
 
 /** Runs one of Expo's installed tools offline, and returns what it printed. */
 export async function runTool(command: string[], cwd = ROOT): Promise<string> {
