@@ -1,7 +1,5 @@
 import type { NewDocument, PickedDocument } from '@/services/documents/documents';
 
-/* Documents as blobs, which a browser moves to disk by itself when they grow large. */
-
 export const pickedBlob = (blob: Blob): PickedDocument => ({
   size: blob.size,
   read: async (offset, length) =>
