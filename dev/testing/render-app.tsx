@@ -7,5 +7,6 @@ import type { Services } from '@/services/context';
 /** Renders the whole app with its real routes, and waits for the tabs. */
 export async function renderApp(services: Services): Promise<void> {
   render(<AppRoot services={services} routes={getMockContext('./app')} />);
-  await screen.findByRole('tab', { name: 'Today', includeHiddenElements: true });
+  // A resumed review can have covered them already, and a hidden tab cannot be found by name.
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
 }
