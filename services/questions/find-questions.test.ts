@@ -51,6 +51,28 @@ describe('search', () => {
     },
   );
 
+  test.each([
+    ['적분', 'ㅈ,저,적,적ㅂ,적부,적분'],
+    ['미분', 'ㅁ,미,밉,미부,미분'],
+    ['확률', 'ㅎ,호,화,확,확ㄹ,확류,확률'],
+    ['결과', 'ㄱ,겨,결,겱,결고,결과'],
+    ['최댓값', '초,최,쵣,최대,최댓,최댓ㄱ,최댓가,최댓갑,최댓값'],
+    ['[3점] 넓이', '[3저,[3점] 너,[3점] 널,[3점] 넓'],
+  ])('every keystroke on the way to %s finds it', async (text, keystrokes) => {
+    await addQuestion(app, { title: 'Other', text: '수열 3' });
+    await addQuestion(app, { title: 'Wanted', text });
+    for (const search of keystrokes.split(','))
+      expect([search, await titles({ search })]).toEqual([search, ['Wanted']]);
+  });
+
+  test('a syllable counts as half typed only while nothing holds it whole', async () => {
+    await addQuestion(app, { title: '가격' });
+    expect(await titles({ search: '각' })).toEqual(['가격']);
+    expect(await titles({ search: '각 ' })).toEqual([]);
+    await addQuestion(app, { title: '삼각형' });
+    expect(await titles({ search: '각' })).toEqual(['삼각형']);
+  });
+
   test('follows an edit', async () => {
     const id = await addQuestion(app, { text: 'parabola' });
     await updateQuestion(app, { id, changes: { text: 'ellipse' } });

@@ -2,12 +2,12 @@ import { and, asc, desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'dri
 
 import { isFiltering, type QuestionFilter, type QuestionSort } from '@/lib/questions/filter';
 import { tagKey } from '@/lib/questions/tags';
-import { likePatterns } from '@/lib/search/search-text';
 import type { AppContext } from '@/services/context';
 import type { Db } from '@/services/database/database';
 import { photos, questions } from '@/services/database/schema/questions';
 
 import { CARD_COLUMNS, IS_CARD_PHOTO, type Card } from './cards';
+import { holdsWords } from './search-index';
 
 export interface QuestionQuery {
   filter: QuestionFilter;
@@ -31,12 +31,6 @@ export const ORDERS: Record<QuestionSort, SQL[]> = {
   due: SORT_KEYS.due.map(asc),
   missed: SORT_KEYS.missed.map(desc),
 };
-
-function holdsWords(search: string): SQL | undefined {
-  const words = likePatterns(search).map((pattern) => sql`folded like ${pattern} escape '\\'`);
-  if (words.length === 0) return undefined;
-  return sql`${questions.id} in (select question_id from question_search where ${and(...words)})`;
-}
 
 const carriesTag = (tag: string): SQL =>
   sql`${questions.id} in (select question_id from question_tags where tag_key = ${tagKey(tag)})`;
