@@ -5,14 +5,15 @@ const SIDESTEPS = [0, 1, -1, 2, -2, 3, -3];
 
 /**
  * Where each frame's badge goes on screen: in its middle, away from the corners that the learner
- * may want to tap. Badges of one-line questions step aside, so that they stay `apart`.
+ * may want to tap. A badge steps aside to stay `apart` from the others and from the handles.
  */
 export function badgeSpots(
   frames: readonly Quad[],
+  handles: Quad,
   { scale, width }: { scale: number; width: number },
   apart: number,
 ): Point[] {
-  const spots: Point[] = [];
+  const spots = handles.map(({ x, y }) => ({ x: x * scale, y: y * scale }));
   const isFree = (spot: Point) =>
     spot.x >= 0 && spot.x <= width && spots.every((other) => distance(other, spot) >= apart);
   for (const frame of frames) {
@@ -20,5 +21,5 @@ export function badgeSpots(
     const beside = (steps: number) => ({ x: x * scale + steps * apart, y: y * scale });
     spots.push(SIDESTEPS.map(beside).find(isFree) ?? beside(0));
   }
-  return spots;
+  return spots.slice(handles.length);
 }

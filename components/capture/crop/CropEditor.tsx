@@ -15,7 +15,6 @@ import { turnCorners } from '@/lib/photos/turns';
 
 import { CropHint } from './CropHint';
 import { CropStage } from './CropStage';
-import { FrameBadges } from './FrameBadges';
 import { PhotoStrip } from './PhotoStrip';
 import { useCorners } from './useCorners';
 import { useSuggestedFrames } from './useSuggestedFrames';
@@ -76,18 +75,15 @@ export function CropEditor({ capture, source, title, onCancel }: Props) {
           ))}
         </View>
         <View style={styles.body}>
-          <CropStage source={source} live={live}>
-            {(box) => (
-              <FrameBadges
-                box={box}
-                // A badge must not swallow the tap for a corner.
-                suggested={tapCount > 0 ? [] : suggested}
-                taken={taken}
-                current={corners}
-                onPick={place}
-              />
-            )}
-          </CropStage>
+          <CropStage
+            source={source}
+            live={live}
+            // A badge must not swallow the tap for a corner.
+            suggested={tapCount > 0 ? [] : suggested}
+            taken={taken}
+            current={corners}
+            onPick={place}
+          />
           <CropHint
             tapCount={tapCount}
             fault={fault}

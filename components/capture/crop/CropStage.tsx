@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useFileUri } from '@/hooks/useFileUri';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { scaleToFit, type Size } from '@/lib/geometry/shapes';
+import { scaleToFit, type Quad, type Size } from '@/lib/geometry/shapes';
 import { shownSize, type Source } from '@/lib/photos/picture';
 
 import { CropFrame } from './CropFrame';
+import { FrameBadges } from './FrameBadges';
+import { FrameOutlines, type FramesProps } from './FrameOutlines';
 import { Magnifier } from './Magnifier';
 import { TurnedPhoto } from './TurnedPhoto';
 import { useCornerGesture, type PhotoBox } from './useCornerGesture';
@@ -16,11 +17,10 @@ import type { LiveCorners } from './useCorners';
 /** Room for a handle at the photo's edge, clear of the system's swipe from the side. */
 const MARGIN = 26;
 
-interface Props {
+interface Props extends Omit<FramesProps, 'box'> {
   source: Source;
   live: LiveCorners;
-  /** Controls that lie over the photo and take their own touches. */
-  children(box: PhotoBox): ReactNode;
+  onPick(frame: Quad): void;
 }
 
 function photoBox(photo: Size, stage: Size): PhotoBox {
@@ -42,7 +42,14 @@ export function CropStage(props: Props) {
   );
 }
 
-function Surface({ source, live, uri, box, children }: Props & { uri: string; box: PhotoBox }) {
+function Surface({
+  source,
+  live,
+  uri,
+  box,
+  onPick,
+  ...frames
+}: Props & { uri: string; box: PhotoBox }) {
   const gesture = useCornerGesture(live, box);
   const { x: left, y: top, width, height } = box;
   return (
@@ -51,11 +58,12 @@ function Surface({ source, live, uri, box, children }: Props & { uri: string; bo
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <View testID="crop-photo" style={{ left, top, width, height }}>
             <TurnedPhoto uri={uri} turns={source.turns} width={width} height={height} />
+            <FrameOutlines box={box} {...frames} />
             <CropFrame live={live} box={box} />
           </View>
         </View>
       </GestureDetector>
-      {children(box)}
+      <FrameBadges box={box} onPick={onPick} {...frames} />
       <Magnifier uri={uri} turns={source.turns} box={box} focus={live.focus} />
     </>
   );

@@ -1,53 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, pens, radius, size } from '@/constants/theme';
+import { colors, radius, size } from '@/constants/theme';
 import { badgeSpots } from '@/lib/capture/badge-spots';
 import type { Point, Quad } from '@/lib/geometry/shapes';
-import { centreOf, encloses, outlineOf, sameCorners } from '@/lib/photos/corners';
+import { centreOf, encloses, sameCorners } from '@/lib/photos/corners';
 
-import type { PhotoBox } from './useCornerGesture';
+import type { FramesProps } from './FrameOutlines';
 
-interface Props {
-  box: PhotoBox;
-  suggested: Quad[];
-  /** The crops already taken from this photo. */
-  taken: Quad[];
-  current: Quad;
+interface Props extends FramesProps {
   onPick(frame: Quad): void;
 }
 
 /** A numbered badge on each question that was found, and a tick on each that has been taken. */
 export function FrameBadges({ box, suggested, taken, current, onPick }: Props) {
   const { t } = useTranslation();
-  const { x: left, y: top, width, height, scale } = box;
+  const { x: left, y: top, width, height } = box;
   const covers = (crop: Quad, frame: Quad) => encloses(crop, centreOf(frame));
   const drawnByHand = taken.filter((crop) => !suggested.some((frame) => covers(crop, frame)));
-  const spots = badgeSpots([...suggested, ...drawnByHand], box, size.touch);
+  const spots = badgeSpots([...suggested, ...drawnByHand], current, box, size.touch);
   const at = (spot: Point = { x: 0, y: 0 }) => [styles.spot, { left: spot.x, top: spot.y }];
 
   return (
     <View style={[styles.layer, { left, top, width, height }]}>
-      <Svg aria-hidden width={width} height={height} style={styles.inert}>
-        {suggested
-          .filter((frame) => !sameCorners(frame, current))
-          .map((frame, index) => (
-            <Path
-              key={index}
-              d={outlineOf(frame, scale)}
-              fill="none"
-              stroke={pens.blue}
-              strokeDasharray="5 4"
-            />
-          ))}
-        {taken.map((crop, index) => (
-          <Path key={index} d={outlineOf(crop, scale)} fill={colors.correct} opacity={0.3} />
-        ))}
-      </Svg>
       {suggested.map((frame, index) => {
         const number = index + 1;
         const isTaken = taken.some((crop) => covers(crop, frame));
