@@ -100,3 +100,19 @@ test('two fingers zoom without painting, and a tap then lands where it is made',
   await touch('touchEnd');
   await expectMarks(page, []);
 });
+
+test('closing while a redraw is waiting raises no error', async ({ page }) => {
+  // Slow frames keep the redraw waiting.
+  await page.addInitScript(() => {
+    window.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), 400);
+    window.cancelAnimationFrame = clearTimeout;
+  });
+  await page.reload();
+  await expectMarks(page, ['red', 'pencil', 'answer']);
+
+  await toggle(page, 'Show original').dispatchEvent('click');
+  await button(page, 'Cancel').dispatchEvent('click');
+  await expect(page.getByTestId('retouch-stage')).toBeHidden();
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  expect(await page.pageErrors()).toEqual([]);
+});

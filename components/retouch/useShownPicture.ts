@@ -20,7 +20,8 @@ export function useShownPicture(path: string, { cleanUp, fadePen }: Switches) {
     void opening.then(setVersions);
     return () => {
       setVersions(undefined);
-      void opening.then((opened) => opened?.dispose());
+      // The canvas draws a frame after it renders, even if it has gone by then.
+      void opening.then((opened) => requestAnimationFrame(() => opened?.dispose()));
     };
   }, [files, path, attempt]);
 
