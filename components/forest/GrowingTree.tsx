@@ -20,17 +20,19 @@ import { useForestQuery } from '@/store/progress-api';
 import { ForestPicture } from './ForestPicture';
 import { GROUND_LINE, TreePicture } from './TreePicture';
 
-const TREE_SIZE = 184;
+/** Of the picture's height. */
+const TREE_SHARE = 0.8;
+const CAPTION_HEIGHT = 60;
 const GROWTH = { duration: 1100, dampingRatio: 0.7 };
 const PAUSE_MS = 350;
 const NO_TREES: ForestMonth[] = [];
 
 /** This month's tree, growing by the reviews that were just made. */
-export function GrowingTree({ gained }: { gained: number }) {
+export function GrowingTree({ gained, height }: { gained: number; height: number }) {
   const { t } = useTranslation();
   const month = monthOf(useToday());
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, { minHeight: height + CAPTION_HEIGHT }]}>
       <Loaded query={useForestQuery()}>
         {(forest) => {
           const tree = treeOf(forest, month);
@@ -38,7 +40,7 @@ export function GrowingTree({ gained }: { gained: number }) {
           const before = stageOf(reviews - gained);
           return (
             <>
-              <Growth key={reviews} tree={tree} before={before} />
+              <Growth key={reviews} tree={tree} before={before} height={height} />
               {gained > 0 && stage !== 0 && (
                 <AppText variant="strong" centered>
                   {t(stage > before ? `forest.reached.${stage}` : 'forest.grew')}
@@ -57,7 +59,13 @@ export function GrowingTree({ gained }: { gained: number }) {
   );
 }
 
-function Growth({ tree: { month, stage }, before }: { tree: ForestMonth; before: Stage }) {
+interface GrowthProps {
+  tree: ForestMonth;
+  before: Stage;
+  height: number;
+}
+
+function Growth({ tree: { month, stage }, before, height }: GrowthProps) {
   const growth = useSharedValue(0);
   // Under the system's reduced motion, Reanimated jumps straight to the end.
   useEffect(() => growth.set(withDelay(PAUSE_MS, withSpring(1, GROWTH))), [growth]);
@@ -70,26 +78,24 @@ function Growth({ tree: { month, stage }, before }: { tree: ForestMonth; before:
     transform: [{ scale: startSize + (1 - startSize) * growth.get() }],
   }));
 
+  const size = height * TREE_SHARE;
+  const rooted = [styles.tree, { transformOrigin: [size / 2, size * GROUND_LINE, 0] }];
   return (
-    <ForestPicture trees={NO_TREES} style={styles.picture}>
+    <ForestPicture trees={NO_TREES} style={[styles.picture, { height }]}>
       {isNewStage && (
-        <Animated.View style={[styles.tree, fading]}>
-          <TreePicture month={month} stage={before} size={TREE_SIZE} />
+        <Animated.View style={[rooted, fading]}>
+          <TreePicture month={month} stage={before} size={size} />
         </Animated.View>
       )}
-      <Animated.View testID="growing-tree" style={[styles.tree, rising]}>
-        <TreePicture month={month} stage={stage} size={TREE_SIZE} />
+      <Animated.View testID="growing-tree" style={[rooted, rising]}>
+        <TreePicture month={month} stage={stage} size={size} />
       </Animated.View>
     </ForestPicture>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { alignSelf: 'stretch', minHeight: 280, gap: space.xs },
-  picture: { height: 220, alignItems: 'center', marginBottom: space.sm },
-  tree: {
-    position: 'absolute',
-    bottom: space.sm,
-    transformOrigin: [TREE_SIZE / 2, TREE_SIZE * GROUND_LINE, 0],
-  },
+  box: { alignSelf: 'stretch', gap: space.xs },
+  picture: { alignItems: 'center', marginBottom: space.sm },
+  tree: { position: 'absolute', bottom: space.sm },
 });

@@ -40,7 +40,7 @@ export function MissedList({ missed, onCause }: { missed: readonly Marked[]; onC
     );
   }
   return (
-    <Panel title={t('review.summary.missed')}>
+    <Panel title={t('review.summary.missed')} style={styles.fill}>
       <AppText variant="caption" color="textMuted">
         {t('review.summary.missedDetail')}
       </AppText>

@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { space } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useWindowSize } from '@/hooks/useWindowSize';
+import { clamp } from '@/lib/geometry/shapes';
 import { isMiss, type Marked } from '@/lib/review/queue';
 import { RESULTS } from '@/lib/schedule/session';
 
@@ -21,9 +22,12 @@ import { MissedList } from './MissedList';
 import type { ReviewProps } from './review-props';
 import { useDurationText } from './useDurationText';
 
+/** What the header, the tally, the tree's caption and the buttons take of a landscape window. */
+const BESIDE_TREE = 410;
+
 export function Summary({ queue: { marked }, actions, isResting }: ReviewProps) {
   const { t } = useTranslation();
-  const { isLandscape } = useWindowSize();
+  const { isLandscape, height } = useWindowSize();
   const goBack = useGoBack();
 
   if (marked.length === 0) {
@@ -36,6 +40,7 @@ export function Summary({ queue: { marked }, actions, isResting }: ReviewProps) 
     );
   }
 
+  const treeHeight = clamp(isLandscape ? height - BESIDE_TREE : height * 0.28, 220, 520);
   const action = { pill: true, disabled: isResting, style: styles.action };
   return (
     <Screen
@@ -55,7 +60,7 @@ export function Summary({ queue: { marked }, actions, isResting }: ReviewProps) 
       <View style={[styles.stack, isLandscape && styles.columns]}>
         <View style={[styles.stack, isLandscape && styles.narrow]}>
           <Tally marked={marked} />
-          <GrowingTree gained={marked.length} />
+          <GrowingTree gained={marked.length} height={treeHeight} />
         </View>
         <View style={isLandscape && styles.wide}>
           <MissedList missed={marked.filter(isMiss)} onCause={actions.noteCause} />
