@@ -23,6 +23,12 @@ test.each([
 test('pasted text is tidied', () => {
   const details = check({ title: '\uFEFFMock 3\r\n\tQ7', text: 'a\r\nb\u0000\r\n' });
   expect(details).toMatchObject({ title: 'Mock 3 Q7', text: 'a\nb' });
+  const fromDocuments = check({
+    title: 'Mock\v3',
+    tags: ['\u200Elim\u00ADits'],
+    text: 'a\fb\u2028c',
+  });
+  expect(fromDocuments).toMatchObject({ title: 'Mock 3', tags: ['limits'], text: 'a\nb\nc' });
 });
 
 test('spellings of one tag collapse to the first', () => {

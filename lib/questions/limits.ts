@@ -11,13 +11,13 @@ export const LIMITS = {
 
 export const codePointCount = (text: string): number => Array.from(text).length;
 
-/** Text as it is stored: composed, with plain line ends and no control codes or outer space. */
+const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+/** Control codes, and the soft hyphens and marks that come along from PDFs and web pages. */
+const UNSEEN = /[^\P{Cc}\n\t]|[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu;
+
+/** Text as it is stored: composed, with plain line ends and no unseen codes or outer space. */
 export const tidyText = (text: string): string =>
-  text
-    .replace(/\r\n?/g, '\n')
-    .replace(/[^\P{Cc}\n\t]|[\u200B\uFEFF]/gu, '')
-    .normalize('NFC')
-    .trim();
+  text.replace(LINE_ENDS, '\n').replace(UNSEEN, '').normalize('NFC').trim();
 
 /** Pasted text can bring line breaks and tabs into a one-line field. */
 export const tidyLine = (text: string): string => tidyText(text).replace(/\s+/g, ' ');

@@ -1,21 +1,24 @@
 import { getChoseong } from 'es-hangul';
 
+import { tidyText } from '@/lib/questions/limits';
+
 /** Latin, Greek and Cyrillic accents. Other scripts' marks change the letter, so they stay. */
 const ACCENTS = /[\u0300-\u036F]/g;
 const HANGUL_SYLLABLES = /[가-힣]+/g;
 
 /** Spaces go too, because Korean is spaced in more than one correct way. */
 export const fold = (text: string): string =>
-  text
+  tidyText(text)
     .normalize('NFKD')
     .toUpperCase()
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(/ς/g, 'σ')
-    .replace(/[‘’]/g, "'")
+    .replace(/[‘’′]/g, "'")
     .replace(/[“”]/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .normalize('NFC')
-    .replace(/[\s\u200B]+/g, '');
+    .replace(/\s+/g, '');
 
 const initials = (text: string): string =>
   text.replace(HANGUL_SYLLABLES, (run) => getChoseong(run));
