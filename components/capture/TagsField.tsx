@@ -6,9 +6,10 @@ import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { TextField } from '@/components/ui/TextField';
-import { withTag } from '@/lib/capture/form';
+import { withTags } from '@/lib/capture/form';
 import { offers } from '@/lib/capture/offers';
 import { LIMITS } from '@/lib/questions/limits';
+import { splitTags } from '@/lib/questions/tags';
 import { useTagsQuery } from '@/store/questions-api';
 
 interface Props {
@@ -33,15 +34,15 @@ export function TagsField({ value, onChange, defaultTyped = '', onType, ref }: P
     onType?.(text);
   }
 
-  function add(tag: string) {
-    const outcome = withTag(value, tag);
+  function add(tags: string[]) {
+    const outcome = withTags(value, tags);
     if (outcome.fault) return;
     onChange(outcome.tags);
     type('');
     input.current?.clear();
   }
 
-  const { fault } = withTag(value, typed);
+  const { fault } = withTags(value, splitTags(typed));
   const names = value.length < LIMITS.tagsPerQuestion ? earlier.map(({ name }) => name) : [];
   return (
     <View>
@@ -55,10 +56,14 @@ export function TagsField({ value, onChange, defaultTyped = '', onType, ref }: P
         defaultValue={defaultTyped}
         error={fault && t(fault, LIMITS)}
         onChangeText={type}
-        onSubmitEditing={({ nativeEvent }) => add(nativeEvent.text)}
+        onSubmitEditing={({ nativeEvent }) => add(splitTags(nativeEvent.text))}
         trailing={
           typed !== '' && (
-            <IconButton icon="add" label={t('details.addTag')} onPress={() => add(typed)} />
+            <IconButton
+              icon="add"
+              label={t('details.addTag')}
+              onPress={() => add(splitTags(typed))}
+            />
           )
         }
       />
@@ -77,7 +82,7 @@ export function TagsField({ value, onChange, defaultTyped = '', onType, ref }: P
       </ChipRow>
       <ChipRow scroll>
         {offers(names, typed, value).map((tag) => (
-          <Chip key={tag} icon="add" label={tag} onPress={() => add(tag)} />
+          <Chip key={tag} icon="add" label={tag} onPress={() => add([tag])} />
         ))}
       </ChipRow>
     </View>

@@ -27,3 +27,12 @@ test('offers narrow as the learner types, through half-made syllables too', () =
   expect(offers(earlier, '확ㄹ')).toEqual(['확률', '조건부확률']);
   expect(offers(earlier, '#LIM')).toEqual(['Limits']);
 });
+
+test.each([
+  ['limits, series,', ['limits', 'series']],
+  ['#확률 #조건부 확률#C#', ['확률', '조건부 확률', 'C#']],
+  ['1,000 words', ['1,000 words']],
+  ['Mock #3', ['Mock #3']],
+])('%s is typed for the tags %j', (newTag, tags) => {
+  expect(formSchema.parse(formValues({ title: 'Q', newTag })).tags).toEqual(tags);
+});

@@ -2,12 +2,13 @@ import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import { BLANK_DETAILS, detailsSchema, type Details } from '@/lib/questions/details';
+import { splitTags } from '@/lib/questions/tags';
 
 import { nextTitle } from './next-title';
 
-/** The tags with one more, or the rule that it would break. */
-export function withTag(tags: string[], typed: string): { tags: string[]; fault?: ParseKeys } {
-  const outcome = detailsSchema.shape.tags.safeParse([...tags, typed]);
+/** The tags with some more, or the rule that they would break. */
+export function withTags(tags: string[], more: string[]): { tags: string[]; fault?: ParseKeys } {
+  const outcome = detailsSchema.shape.tags.safeParse([...tags, ...more]);
   return { tags: outcome.data ?? tags, fault: outcome.error?.issues[0]?.message as ParseKeys };
 }
 
@@ -15,12 +16,12 @@ export function withTag(tags: string[], typed: string): { tags: string[]; fault?
 export const formSchema = detailsSchema
   .extend({ newTag: z.string() })
   .superRefine(({ tags, newTag }, context) => {
-    const { fault } = withTag(tags, newTag);
+    const { fault } = withTags(tags, splitTags(newTag));
     if (fault) context.addIssue({ code: 'custom', path: ['newTag'], message: fault });
   })
   .transform(({ newTag, ...details }): Details => ({
     ...details,
-    tags: withTag(details.tags, newTag).tags,
+    tags: withTags(details.tags, splitTags(newTag)).tags,
   }));
 
 export type FormValues = z.input<typeof formSchema>;

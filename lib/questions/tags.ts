@@ -7,6 +7,12 @@ export const tagName = (typed: string): string => tidyLine(typed).replace(/^[#�
 export const tagKey = (typed: string): string =>
   tagName(typed).normalize('NFKC').toUpperCase().toLowerCase().normalize('NFC');
 
+/** Parts a typed list: `limits, series` or `#limits #series`, but not `1,000` or `Mock #3`. */
+export const splitTags = (typed: string): string[] =>
+  typed
+    .split(/[，、]|,(?!\d)/)
+    .flatMap((part) => (/^\s*[#＃]/.test(part) ? part.split(/[#＃](?=\S)/) : part));
+
 /** Drops blank tags and repeats, keeping the first spelling of each. */
 export function uniqueTags(typed: readonly string[]): string[] {
   const names = new Map<string, string>();
