@@ -12,6 +12,7 @@ import { photos, questions, questionTexts } from '@/services/database/schema/que
 import { savingPhotos } from './photo-files';
 import { writeTags } from './question-tags';
 import type { QuestionTexts } from './read-question';
+import { settleScope } from './scopes';
 import { refreshSearch } from './search-index';
 
 export interface NewQuestion<Picture = NewPhoto> extends Partial<Details & QuestionTexts> {
@@ -34,7 +35,8 @@ export async function insertQuestion(
 
   const createdAt = app.clock.now();
   const addedOn = dayOf(createdAt);
-  const row = { ...fields, ...details, ...newProgress(addedOn), id, createdAt, addedOn };
+  const scope = await settleScope(db, details.scope);
+  const row = { ...fields, ...details, ...newProgress(addedOn), id, scope, createdAt, addedOn };
   await db.insert(questions).values(row);
   await db.insert(questionTexts).values({ ...row, questionId: id });
   if (photo) await db.insert(photos).values({ ...photo, questionId: id, role: 'question' });

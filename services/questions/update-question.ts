@@ -12,6 +12,7 @@ import { among } from '@/services/database/sql-helpers';
 import { removeImages, savingPhotos } from './photo-files';
 import { writeTags } from './question-tags';
 import { requireQuestion, type QuestionTexts } from './read-question';
+import { settleScope } from './scopes';
 import { refreshSearch } from './search-index';
 
 export interface QuestionUpdate {
@@ -32,7 +33,7 @@ export async function writeQuestion(db: Db, { id, changes }: QuestionUpdate): Pr
     texts[field] === before[field] ? undefined : 'learner';
   await db
     .update(questions)
-    .set({ title, scope, level, category, cause })
+    .set({ title, scope: await settleScope(db, scope, before.scope), level, category, cause })
     .where(eq(questions.id, id));
   await db
     .update(questionTexts)
