@@ -21,7 +21,7 @@ export function FrameBadges({ box, suggested, taken, current, onPick }: Props) {
   const { x: left, y: top, width, height } = box;
   const covers = (crop: Quad, frame: Quad) => encloses(crop, centreOf(frame));
   const drawnByHand = taken.filter((crop) => !suggested.some((frame) => covers(crop, frame)));
-  const spots = badgeSpots([...suggested, ...drawnByHand], current, box, size.touch);
+  const spots = badgeSpots([...suggested, ...drawnByHand], current, box.scale, size.touch);
   const at = (spot: Point = { x: 0, y: 0 }) => [styles.spot, { left: spot.x, top: spot.y }];
 
   return (
