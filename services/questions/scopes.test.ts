@@ -1,5 +1,6 @@
 import { addQuestion, createTestApp } from '@/dev/testing/test-app';
 
+import { findQuestionIds } from './find-questions';
 import { listScopes } from './labels';
 import { updateQuestion } from './update-question';
 
@@ -13,4 +14,12 @@ test('spellings of a scope are one scope, which an edit respells', async () => {
 
   await updateQuestion(app, { id: first, changes: { scope: 'Maths II' } });
   expect(await listScopes(app)).toEqual([{ name: 'Maths II', count: 3 }]);
+});
+
+test('search follows a respelt scope on every question', async () => {
+  const app = await createTestApp();
+  const id = await addQuestion(app, { scope: '1 mock' });
+  await addQuestion(app, { scope: '1 mock' });
+  await updateQuestion(app, { id, changes: { scope: '#1 mock' } });
+  expect(await findQuestionIds(app, { filter: { search: '#1' }, sort: 'newest' })).toHaveLength(2);
 });
