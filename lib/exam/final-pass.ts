@@ -1,4 +1,5 @@
 import { daysBetween, type Day } from '@/lib/calendar/day';
+import { sum } from '@/lib/layout/statistics';
 import { DAILY_CAP, forecastQueue, roomLeft, type QueueOutlook } from '@/lib/schedule/daily-cap';
 
 /** A question is unseen while it has had no result since the stretch began. */
@@ -30,8 +31,6 @@ const RETURNS = [
   { after: 7, share: 0.2 },
   { after: 14, share: 0.1 },
 ];
-
-const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
 /**
  * Late days look empty only because the reviews that will fill them have not been made yet.
