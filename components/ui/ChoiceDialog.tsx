@@ -27,7 +27,8 @@ interface Props<Value> {
 export function ChoiceDialog<Value>({ title, options, value, onChoose, onClose }: Props<Value>) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const matching = options.filter(({ label }) => fold(label).includes(fold(typed)));
+  const wanted = fold(typed);
+  const matching = options.filter(({ label }) => fold(label).includes(wanted));
   const hidden = matching.length - MOST_SHOWN;
   return (
     <Dialog
